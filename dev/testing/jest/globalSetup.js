@@ -1,0 +1,1 @@
+export { enableEmailPrivacy as default } from '../../scripts/enableEmailPrivacy.js';

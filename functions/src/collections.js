@@ -1,0 +1,15 @@
+/** Stored in every Firestore document as `formatVersion`. */
+export const FORMAT_VERSION = 1;
+
+export const COLLECTIONS = {
+  activities: 'activities',
+  favourites: 'favourites',
+  organiserProfiles: 'organiserProfiles',
+  photoFiles: 'photoFiles',
+  photos: 'photos',
+  reports: 'reports',
+  searchIndex: 'searchIndex',
+  suggestions: 'suggestions',
+  suspensions: 'suspensions',
+  users: 'users',
+};

@@ -1,0 +1,26 @@
+import { ApiError } from '../domain/index.js';
+
+// Any other failure, such as an unreachable Auth service, is a 500: a 401 ends the app's session.
+const INVALID_TOKEN_CODES = new Set([
+  'auth/argument-error',
+  'auth/id-token-expired',
+  'auth/id-token-revoked',
+  'auth/invalid-id-token',
+  'auth/user-disabled',
+  'auth/user-not-found',
+]);
+
+/** Returns the `{ id, email, displayName }` of the request's bearer token, or throws a 401. */
+export async function authenticateRequest(auth, request) {
+  const idToken = /^Bearer (\S+)$/i.exec(request.get('authorization') ?? '')?.[1];
+  if (!idToken) {
+    throw new ApiError('unauthenticated', 'The Authorization header must be "Bearer <ID token>"');
+  }
+  try {
+    const claims = await auth.verifyIdToken(idToken, true);
+    return { id: claims.uid, email: claims.email ?? '', displayName: claims.name ?? '' };
+  } catch (error) {
+    if (!INVALID_TOKEN_CODES.has(error.code)) throw error;
+    throw new ApiError('unauthenticated', `The ID token was refused (${error.code})`);
+  }
+}

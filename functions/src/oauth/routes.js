@@ -1,0 +1,2 @@
+export const createOauthRoutes = () => [];
+export const createOauthCallbackRouter = () => (request, response, next) => next();

@@ -1,0 +1,1 @@
+export const createPageRouter = () => (request, response, next) => next();

@@ -1,0 +1,2 @@
+export const createPhotoRoutes = () => [];
+export const createPhotoFileRouter = () => (request, response, next) => next();
