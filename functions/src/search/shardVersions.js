@@ -2,12 +2,23 @@ import { randomBytes } from 'node:crypto';
 
 import { COLLECTIONS, FORMAT_VERSION } from '../collections.js';
 
+/** Every value of getShard: `00` to `ff`. */
+export const SHARDS = Array.from({ length: 256 }, (_, index) =>
+  index.toString(16).padStart(2, '0'),
+);
+
 export function getShard(activityId) {
   return activityId.slice(0, 2);
 }
 
 export function getShardVersionsRef(db) {
   return db.collection(COLLECTIONS.searchIndex).doc('shardVersions');
+}
+
+/** Returns `{ shard: version }`. A shard that was never written has no version. */
+export async function readShardVersions(db) {
+  const snapshot = await getShardVersionsRef(db).get();
+  return snapshot.get('versions') ?? {};
 }
 
 /**
