@@ -21,6 +21,8 @@ export async function authenticateRequest(auth, request) {
     return { id: claims.uid, email: claims.email ?? '', displayName: claims.name ?? '' };
   } catch (error) {
     if (!INVALID_TOKEN_CODES.has(error.code)) throw error;
-    throw new ApiError('unauthenticated', `The ID token was refused (${error.code})`);
+    throw new ApiError('unauthenticated', `The ID token was refused (${error.code})`, {
+      cause: error,
+    });
   }
 }
