@@ -1,0 +1,56 @@
+import { findTown, removePostcodes } from './findTown.js';
+import { matchExactName, matchPlaces } from './matchPlaces.js';
+
+const STREET_WITH_NUMBER_PATTERN = /^(\D.*\d\S*) (\D+)$/;
+const TOWN_TEXT_PATTERN = /\p{L}{2}/u;
+// `Carrer de Girona` is a street of any town, not an address in Girona.
+const PREPOSITION_PATTERN = /^(d['’]|de$|dels?$)/i;
+
+function toAddressResults(streetText, places) {
+  const label = streetText.trim();
+  if (label === '') return [];
+  return places.map(({ town, lat, lng }) => ({
+    label,
+    town,
+    lat,
+    lng,
+    kind: 'address',
+    detail: town,
+  }));
+}
+
+function matchCommaSeparatedAddress(segments) {
+  const getStreetText = (townIndex) => segments.slice(0, townIndex).join(',');
+  const lastIndex = segments.length - 1;
+  // The first complete name wins, since a province or a country can follow the town.
+  for (let index = 1; index < lastIndex; index += 1) {
+    const place = findTown(segments[index]);
+    if (place) return toAddressResults(getStreetText(index), [place]);
+  }
+  const [townText] = segments[lastIndex].split('(');
+  if (!TOWN_TEXT_PATTERN.test(townText)) return [];
+  return toAddressResults(getStreetText(lastIndex), matchPlaces(townText));
+}
+
+function matchSpaceSeparatedAddress(text) {
+  const [, numberedStreet, townText] = STREET_WITH_NUMBER_PATTERN.exec(text) ?? [];
+  if (numberedStreet && TOWN_TEXT_PATTERN.test(townText)) {
+    return toAddressResults(numberedStreet, matchPlaces(townText));
+  }
+  const words = text.split(' ');
+  for (let index = 1; index < words.length; index += 1) {
+    const places = matchExactName(words.slice(index).join(' '));
+    if (places.length === 0) continue;
+    const streetText = words.slice(0, index).join(' ');
+    const isStreetName = index === 1 || PREPOSITION_PATTERN.test(words[index]);
+    return isStreetName ? [] : toAddressResults(streetText, places);
+  }
+  return [];
+}
+
+/** Reads "street, town". The index has no streets, so a result has the town's coordinates. */
+export function matchAddress(searchText) {
+  const text = removePostcodes(searchText).replace(/\s+/g, ' ').trim();
+  const results = text.includes(',') ? matchCommaSeparatedAddress(text.split(',')) : [];
+  return results.length > 0 ? results : matchSpaceSeparatedAddress(text);
+}
