@@ -1,8 +1,15 @@
 import { COLLECTIONS, FORMAT_VERSION } from '../collections.js';
-import { getShard } from '../search/shardVersions.js';
+import { getShard, invalidateShards } from '../search/shardVersions.js';
+
+// The expiresAt of an activity without dates: a range filter never matches null.
+const MAX_INSTANT = '9999-12-31T23:59:59.999Z';
 
 export function getActivityRef(db, activityId) {
   return db.collection(COLLECTIONS.activities).doc(activityId);
+}
+
+export function queryOrganiserActivities(db, organiserId) {
+  return db.collection(COLLECTIONS.activities).where('organiserId', '==', organiserId);
 }
 
 /**
@@ -20,6 +27,26 @@ export function buildActivityDocument(activity) {
     ...activity,
     formatVersion: FORMAT_VERSION,
     shard: getShard(activity.id),
-    expiresAt: activity.endAt ?? activity.startAt,
+    expiresAt: activity.endAt ?? activity.startAt ?? MAX_INSTANT,
   };
+}
+
+/** Invalidates the activity's shard if any of its versions (before, after a write) is published. */
+export function invalidateIfPublished(db, transaction, ...versions) {
+  const publishedVersion = versions.find((version) => version?.status === 'published');
+  if (publishedVersion) invalidateShards(db, transaction, [publishedVersion.id]);
+}
+
+/** Applies changes, which must not include dates, to a stored activity. Returns the result. */
+export function patchActivity(db, transaction, activity, changes) {
+  const patchedActivity = { ...activity, ...changes };
+  transaction.update(getActivityRef(db, activity.id), changes);
+  invalidateIfPublished(db, transaction, activity, patchedActivity);
+  return patchedActivity;
+}
+
+/** updatedAt identifies a version, so it increases even if the clocks of two instances disagree. */
+export function getNextUpdatedAt(storedActivity, now) {
+  const earliestMs = storedActivity ? Date.parse(storedActivity.updatedAt) + 1 : 0;
+  return new Date(Math.max(now.getTime(), earliestMs)).toISOString();
 }

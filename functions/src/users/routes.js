@@ -1,15 +1,7 @@
-import { emptyBodySchema, updateUserSchema } from '../domain/index.js';
-import { getOrganiserProfileRef, getUserRef, runMemberTransaction } from './userDocument.js';
-
-async function saveUser(context, caller, changes) {
-  const user = await runMemberTransaction(context, caller, (transaction, storedUser) => {
-    const nextUser = { ...storedUser, ...changes };
-    transaction.set(getUserRef(context.db, caller.id), nextUser);
-    return nextUser;
-  });
-  const profile = await getOrganiserProfileRef(context.db, caller.id).get();
-  return { user: { ...user, organiserProfile: profile.data() ?? null } };
-}
+import { emptyBodySchema, organiserProfileSchema, updateUserSchema } from '../domain/index.js';
+import { deleteAccount } from './deleteAccount.js';
+import { saveOrganiserProfile } from './saveOrganiserProfile.js';
+import { getUser, updateUser } from './userRecord.js';
 
 export function createUserRoutes(context) {
   return [
@@ -17,13 +9,26 @@ export function createUserRoutes(context) {
       name: 'getUser',
       access: 'member',
       schema: emptyBodySchema,
-      handle: ({ caller }) => saveUser(context, caller, {}),
+      handle: ({ caller }) => getUser(context, caller),
     },
     {
       name: 'updateUser',
       access: 'member',
       schema: updateUserSchema,
-      handle: ({ caller, body }) => saveUser(context, caller, body),
+      handle: ({ caller, body }) => updateUser(context, caller, body),
+    },
+    {
+      name: 'saveOrganiserProfile',
+      access: 'member',
+      schema: organiserProfileSchema,
+      handle: ({ caller, body }) => saveOrganiserProfile(context, caller, body),
+    },
+    {
+      name: 'deleteAccount',
+      // It verifies the token itself, because a retry carries the token of a deleted account.
+      access: 'public',
+      schema: emptyBodySchema,
+      handle: ({ authenticate }) => deleteAccount(context, authenticate),
     },
   ];
 }

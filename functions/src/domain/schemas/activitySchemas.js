@@ -12,9 +12,11 @@ import {
   webUrlSchema,
 } from './fields.js';
 
+// Instants are compared as strings. The pipe refuses one whose year in UTC is not of four digits.
 const instantSchema = z.iso
   .datetime({ offset: true })
-  .transform((instant) => new Date(instant).toISOString());
+  .transform((instant) => new Date(instant).toISOString())
+  .pipe(z.iso.datetime('dateTooFar'));
 
 const descriptionSchema = createTextSchema(LIMITS.descriptionLength, 'descriptionLength');
 
@@ -60,3 +62,10 @@ export const saveActivitySchema = activityFieldsSchema.safeExtend({
   shouldPublish: z.boolean().default(false),
   expectedUpdatedAt: createNullableSchema(instantSchema),
 });
+
+export const listOwnActivitiesSchema = z.object({
+  status: z.enum(['draft', 'published', 'unpublished', 'past']).nullish(),
+  cursor: z.string().nullish(),
+});
+
+export const copyPhotoSchema = z.object({ id: uuidSchema, sourceId: uuidSchema });

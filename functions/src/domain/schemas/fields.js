@@ -5,10 +5,18 @@ import { LANGUAGES } from '../constants.js';
 import { LIMITS } from '../limits.js';
 
 const WEB_URL_PATTERN = /^https?:\/\/[^\s/?#@.]+(\.[^\s/?#@.]+)+([/?#]\S*)?$/i;
+// Captures a complete pair, so that replacing with $1 removes only lone surrogates.
+const SURROGATE_PATTERN = /([\ud800-\udbff][\udc00-\udfff])|[\ud800-\udfff]/g;
+
+// Text that was cut inside an emoji ends in a lone surrogate, which Firestore's UTF-8 cannot hold.
+const trimmedTextSchema = z
+  .string()
+  .overwrite((text) => text.replace(SURROGATE_PATTERN, '$1'))
+  .trim();
 
 /** Returns a schema of trimmed text whose length is within `{ min, max }`. */
 export function createTextSchema({ min = 0, max }, errorKey) {
-  return z.string().trim().min(min, errorKey).max(max, errorKey);
+  return trimmedTextSchema.min(min, errorKey).max(max, errorKey);
 }
 
 /** Returns a schema that parses a missing, null or blank value as null. */
@@ -22,9 +30,7 @@ export const languageSchema = z.enum(LANGUAGES);
 export const latitudeSchema = z.number().min(-90).max(90);
 export const longitudeSchema = z.number().min(-180).max(180);
 
-export const webUrlSchema = z
-  .string()
-  .trim()
+export const webUrlSchema = trimmedTextSchema
   .max(LIMITS.urlLength.max, 'urlLength')
   .regex(WEB_URL_PATTERN, 'urlFormat')
   .overwrite((url) => url.replace(/^https?/i, (scheme) => scheme.toLowerCase()));

@@ -1,0 +1,18 @@
+import { COLLECTIONS } from '../collections.js';
+
+export function getSuspensionRef(db, organiserId) {
+  return db.collection(COLLECTIONS.suspensions).doc(organiserId);
+}
+
+/** The takedown document outlives its activity, so that the id cannot be used again. */
+export function getTakedownRef(db, activityId) {
+  return db.collection('takedowns').doc(activityId);
+}
+
+export async function isOrganiserSuspended(db, transaction, organiserId) {
+  return (await transaction.get(getSuspensionRef(db, organiserId))).exists;
+}
+
+export async function hasTakedown(db, transaction, activityId) {
+  return (await transaction.get(getTakedownRef(db, activityId))).exists;
+}
