@@ -1,4 +1,6 @@
+import { createActivityNotFoundError } from '../activities/activityAccess.js';
 import { getActivityRef } from '../activities/activityDocument.js';
+import { countMatches } from '../database/countMatches.js';
 import { ApiError, LIMITS } from '../domain/index.js';
 import { runMemberTransaction } from '../users/userDocument.js';
 import {
@@ -13,18 +15,16 @@ export async function addFavourite(context, caller, { activityId }) {
   const favouriteRef = getFavouriteRef(db, caller.id, activityId);
   // Inside the transaction this query would make a member's concurrent calls lock each other.
   // Outside, such calls can exceed the limit by their number, which harms nothing.
-  const { count } = (await getFavouritesQuery(db, caller.id).count().get()).data();
+  const favouriteCount = await countMatches(getFavouritesQuery(db, caller.id));
 
   await runMemberTransaction(context, caller, async (transaction) => {
     const [activity, favourite] = await transaction.getAll(
       getActivityRef(db, activityId),
       favouriteRef,
     );
-    if (activity.get('status') !== 'published') {
-      throw new ApiError('activity_not_found', `No published activity has id ${activityId}`);
-    }
+    if (activity.get('status') !== 'published') throw createActivityNotFoundError(activityId);
     if (favourite.exists) return;
-    if (count >= LIMITS.maxFavouritesPerMember) {
+    if (favouriteCount >= LIMITS.maxFavouritesPerMember) {
       throw new ApiError(
         'favourite_limit',
         `A member can have at most ${LIMITS.maxFavouritesPerMember} favourites`,
