@@ -1,0 +1,70 @@
+import {
+  findNearestPlace,
+  findTown,
+  getDistanceKm,
+  isInRegion,
+  LIMITS,
+  searchPlaces,
+} from '../../domain/index.js';
+import { RowError } from '../RowError.js';
+import { quoteValue, truncateText } from './text.js';
+
+const MAX_TOWN_DISTANCE_KM = 25;
+const DEGREES_PATTERN = /^([+-]?\d{1,2}(?:[.,]\d+)?) ?[°º]? ?[NE]?$/i;
+
+function parseDegrees(text) {
+  return Number(DEGREES_PATTERN.exec(text)?.[1].replace(',', '.'));
+}
+
+function describeCoordinates({ lat, lng }) {
+  return `lat ${quoteValue(lat)}, lng ${quoteValue(lng)}`;
+}
+
+function createUnlocatedError(cells) {
+  const coordinatesCause =
+    cells.lat || cells.lng
+      ? `${describeCoordinates(cells)} is not a point in Catalonia`
+      : 'the row has no coordinates';
+  if (!cells.town) return new RowError(`town is empty, and ${coordinatesCause}.`);
+  const [suggestion] = searchPlaces(cells.town);
+  const example = suggestion ? `, such as "${suggestion.town}",` : '';
+  return new RowError(
+    `town ${quoteValue(cells.town)} does not identify a municipality, and ${coordinatesCause}. ` +
+      `Write its full name${example} or add lat and lng.`,
+  );
+}
+
+function locateByCoordinates(cells, coordinates) {
+  if (!isInRegion(coordinates)) throw createUnlocatedError(cells);
+  const town =
+    truncateText(cells.town, LIMITS.townLength.max) || findNearestPlace(coordinates).town;
+  return { ...coordinates, town, isLocationApproximate: false };
+}
+
+/** Returns a findTown that caches its results and also reads `Barcelona - Biblioteca Clarà`. */
+export function createTownFinder() {
+  const placeByName = new Map();
+  return (name) => {
+    if (!placeByName.has(name))
+      placeByName.set(name, findTown(name) ?? findTown(name.split(/ [-–] /)[0]));
+    return placeByName.get(name);
+  };
+}
+
+/** Returns `{ lat, lng, town, isLocationApproximate }`. */
+export function parseLocation(cells, { findCachedTown, warn }) {
+  const coordinates = { lat: parseDegrees(cells.lat), lng: parseDegrees(cells.lng) };
+  const place = findCachedTown(cells.town);
+  if (!place) return locateByCoordinates(cells, coordinates);
+
+  const town = place.kind === 'locality' ? place.label : place.town;
+  if (getDistanceKm(place, coordinates) <= MAX_TOWN_DISTANCE_KM) {
+    return { ...coordinates, town, isLocationApproximate: false };
+  }
+  if (cells.lat || cells.lng) {
+    warn(
+      `${describeCoordinates(cells)} is not a point within ${MAX_TOWN_DISTANCE_KM} km of ${town}; the town's centre was used.`,
+    );
+  }
+  return { lat: place.lat, lng: place.lng, town, isLocationApproximate: true };
+}

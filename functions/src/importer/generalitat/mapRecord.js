@@ -1,0 +1,109 @@
+import { normaliseText } from '../../domain/index.js';
+import { hasAmount, parsePrice } from '../fields/parsePrice.js';
+import { parseTimeRange } from '../fields/parseTime.js';
+import { parseUrl } from '../fields/parseUrl.js';
+import { cleanText, stripHtml, toSingleLine } from '../fields/text.js';
+import { getCategory } from './getCategory.js';
+
+// Any sign that somebody pays, or that only some people or days are free.
+const PAYMENT_HINT_PATTERN =
+  /\b(compra\w*|pagament|pagar|preus?|venda|taquilla|abonaments?|inclos\w*|descomptes?|excepte|algun\w*|menors|majors|socis|abonats|gratuit\w* (per|pels|fins|el|els|nomes))\b/;
+const DURATION_PATTERN = /[ .(]+durada\b.*$/i;
+const ACTIVITY_LINK_PATTERN = /Podeu consultar(?:(?!<\/p>).){0,400}?<a [^<>]*?href="([^"]+)"/is;
+
+/** Every field can be missing, and older years have HTML in any of them. */
+function getText(record, field) {
+  const value = record[field]?.url ?? record[field] ?? '';
+  return stripHtml(cleanText(String(value)));
+}
+
+function getLine(record, field) {
+  return toSingleLine(getText(record, field));
+}
+
+function isDeclaredFree(record, description) {
+  const ticketText = `${getLine(record, 'entrades')} ${getLine(record, 'nombotoentrades')}`;
+  return (
+    !hasAmount(`${ticketText} ${description}`) &&
+    !PAYMENT_HINT_PATTERN.test(normaliseText(ticketText))
+  );
+}
+
+/** Returns '' (unknown) where the `gratuita` flag and the texts disagree. */
+function getPrice(record, description) {
+  const price = parsePrice(getLine(record, 'entrades'));
+  const freeFlag = normaliseText(getLine(record, 'gratuita'));
+  if (['si', 'true'].includes(freeFlag)) {
+    return price?.isFree || isDeclaredFree(record, description) ? '0' : '';
+  }
+  if (price?.isFree) return freeFlag ? '' : '0';
+  return String(price?.priceEur ?? '');
+}
+
+/** The hours of an activity of several days are opening hours or sessions, not its start and end. */
+function getSchedule(record) {
+  const start = getLine(record, 'data_inici');
+  const end = getLine(record, 'data_fi');
+  if (end && end !== start) return { start, end };
+  const hours = getLine(record, 'horari').replace(DURATION_PATTERN, '');
+  return { start, startTime: parseTimeRange(hours) ? hours : '' };
+}
+
+/** Reads `agenda:ubicacions/<province>/<comarca>/<municipality>`. */
+function getTown(record, findCachedTown) {
+  const tag = getLine(record, 'municipi') || getLine(record, 'comarca_i_municipi');
+  const slug = /^[^/,]+\/[^/,]+\/[^/,]+\/([^/,]+)$/.exec(tag)?.[1] ?? tag;
+  return findCachedTown(slug)?.label ?? getLine(record, 'localitat');
+}
+
+/** `url` is the venue's home page, so the links to the activity itself come first. */
+function getUrl(record) {
+  const [, describedLink = ''] = ACTIVITY_LINK_PATTERN.exec(record.descripcio_html) ?? [];
+  return [
+    getLine(record, 'urlactivitat'),
+    stripHtml(describedLink),
+    getLine(record, 'enllac1_url'),
+    getLine(record, 'enlla_os').split(/, ?(?=http)/)[0],
+    getLine(record, 'url'),
+    getLine(record, 'linkbotoentrades'),
+  ].find(parseUrl);
+}
+
+function buildNote(heading, text) {
+  return text && `${heading}\n${text}`;
+}
+
+/** Returns the `cells`, `notes` and `error` of an AgendaRow for a record of the Agenda Cultural. */
+export function mapRecord(record, findCachedTown) {
+  const description = getText(record, 'descripcio_html') || getText(record, 'descripcio');
+  const [code, venue, address, lat, lng] = ['codi', 'espai', 'adre_a', 'latitud', 'longitud'].map(
+    (field) => getLine(record, field),
+  );
+  const town = getTown(record, findCachedTown);
+  const placeKey = normaliseText(`${town} ${venue || address}`) || `${lat} ${lng}`;
+  const isOnline = /^(virtual|en linia|online)$/.test(normaliseText(getLine(record, 'modalitat')));
+
+  return {
+    cells: {
+      id: code && `${code} ${placeKey}`,
+      title: getLine(record, 'denominaci'),
+      description: `${getText(record, 'subt_tol')}\n\n${description}`,
+      category: getCategory(
+        `${getLine(record, 'tags_categor_es')},${getLine(record, 'tags_mbits')}`,
+      ),
+      ...getSchedule(record),
+      venue,
+      address,
+      town,
+      lat,
+      lng,
+      price: getPrice(record, description),
+      url: getUrl(record),
+    },
+    notes: [
+      buildNote('Horari', getText(record, 'horari')),
+      buildNote('Entrades', getText(record, 'entrades')),
+    ],
+    error: isOnline ? 'the activity is online only, so it has no place on the map.' : undefined,
+  };
+}

@@ -1,0 +1,56 @@
+import { createHash } from 'node:crypto';
+
+import { createTownFinder } from './fields/parseLocation.js';
+import { quoteValue } from './fields/text.js';
+import { getImportedActivityId, getImportedOrganiserId } from './importIds.js';
+import { normaliseCells } from './normaliseCells.js';
+import { parseRow } from './parseRow.js';
+import { RowError } from './RowError.js';
+
+function buildActivity(rowId, fields) {
+  const contentHash = createHash('sha256').update(JSON.stringify(fields)).digest('base64url');
+  return {
+    id: getImportedActivityId(rowId, fields),
+    organiserId: getImportedOrganiserId(fields.organiserName),
+    ...fields,
+    importSource: { rowId, contentHash },
+  };
+}
+
+function assertUnique({ importSource }, earlierRow) {
+  if (!earlierRow) return;
+  if (importSource.contentHash === earlierRow.activity.importSource.contentHash) {
+    throw new RowError(`the row repeats ${earlierRow.position}.`);
+  }
+  const key = importSource.rowId ? `id ${quoteValue(importSource.rowId)}` : 'title, start and town';
+  throw new RowError(`${earlierRow.position} has the same ${key}. Give each row its own id.`);
+}
+
+/**
+ * Returns the `validRows`, each with its `activity` and `warnings`, and the `invalidRows`, each
+ * with a `message`. defaultOrganiser fills empty organiser cells.
+ *
+ * @param {import('./readAgendaFile.js').AgendaRow[]} rawRows
+ */
+export function parseAgenda(rawRows, { now, defaultOrganiser }) {
+  const defaultCells = normaliseCells({ organiser: defaultOrganiser });
+  const findCachedTown = createTownFinder();
+  const rowByActivityId = new Map();
+  const invalidRows = [];
+
+  for (const rawRow of rawRows) {
+    const row = { ...rawRow, cells: normaliseCells(rawRow.cells) };
+    row.cells.organiser ||= defaultCells.organiser;
+    const warnings = [];
+    const warn = (message) => warnings.push(message);
+    try {
+      const activity = buildActivity(row.cells.id, parseRow(row, { now, findCachedTown, warn }));
+      assertUnique(activity, rowByActivityId.get(activity.id));
+      rowByActivityId.set(activity.id, { position: row.position, activity, warnings });
+    } catch (error) {
+      if (!(error instanceof RowError)) throw error;
+      invalidRows.push({ ...row, message: error.message });
+    }
+  }
+  return { validRows: [...rowByActivityId.values()], invalidRows };
+}
