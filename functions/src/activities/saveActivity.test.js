@@ -1,4 +1,5 @@
-import { createOwnActivity, searchNearCentre } from '../../testing/organiserActions.js';
+import { createOwnActivity } from '../../testing/organiserActions.js';
+import { searchAllPages } from '../../testing/searchHelpers.js';
 import { setUpBackend } from '../../testing/setUpBackend.js';
 import { LIMITS } from '../domain/index.js';
 
@@ -37,7 +38,7 @@ describe('createActivity', () => {
       status: 'draft',
       firstPublishedAt: null,
     });
-    expect(await searchNearCentre(backend)).toEqual([]);
+    expect(await searchAllPages(backend)).toEqual([]);
   });
 
   test('with shouldPublish stores nothing if a rule of publishing fails', async () => {
@@ -57,7 +58,7 @@ describe('createActivity', () => {
     const retried = await createActivity({ ...fields, id: activity.id, startAt: activity.startAt });
 
     expect(retried).toEqual(activity);
-    expect(await searchNearCentre(backend)).toMatchObject([{ id: activity.id }]);
+    expect(await searchAllPages(backend)).toMatchObject([{ id: activity.id }]);
   });
 
   test('repeated with changed content stores the latest content', async () => {
@@ -100,12 +101,12 @@ describe('updateActivity', () => {
 
   test('changes a published activity that began yesterday', async () => {
     const festival = await createActivity({ shouldPublish: true, endAt: '2027-01-20T20:00:00Z' });
-    await searchNearCentre(backend);
+    await searchAllPages(backend);
     backend.clock.setNow('2027-01-15T09:00:00Z');
 
     await updateActivity(festival, { title: 'Festa Major' });
 
-    expect(await searchNearCentre(backend)).toMatchObject([
+    expect(await searchAllPages(backend)).toMatchObject([
       { title: 'Festa Major', createdAt: festival.createdAt },
     ]);
   });
@@ -124,7 +125,7 @@ describe('updateActivity', () => {
 
     await updateActivity(draft, { category: 'games', shouldPublish: true });
 
-    expect(await searchNearCentre(backend)).toMatchObject([{ category: 'games' }]);
+    expect(await searchAllPages(backend)).toMatchObject([{ category: 'games' }]);
   });
 
   test.each([

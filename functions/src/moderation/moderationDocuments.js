@@ -6,7 +6,7 @@ export function getSuspensionRef(db, organiserId) {
 
 /** The takedown document outlives its activity, so that the id cannot be used again. */
 export function getTakedownRef(db, activityId) {
-  return db.collection('takedowns').doc(activityId);
+  return db.collection(COLLECTIONS.takedowns).doc(activityId);
 }
 
 export async function isOrganiserSuspended(db, transaction, organiserId) {
