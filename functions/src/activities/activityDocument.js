@@ -14,7 +14,8 @@ export function queryOrganiserActivities(db, organiserId) {
 
 /**
  * Returns the Firestore document of an activity: its fields plus those derived for queries.
- * Instants are ISO 8601 strings in UTC, which sort in time order.
+ * Instants are ISO 8601 strings in UTC, which sort in time order. Moderation adds
+ * `shouldRepublish` to what it unpublishes, so that its undo publishes only those.
  */
 export function buildActivityDocument(activity) {
   return {

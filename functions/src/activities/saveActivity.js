@@ -63,10 +63,10 @@ async function writeActivity(context, transaction, caller, { stored, changes, is
 
 /**
  * Saves a body of saveActivitySchema in one transaction, and returns the activity's document.
- * `prepare(transaction, { stored, content, updatedAt })` applies the route's own preconditions,
+ * `prepareSave(transaction, { stored, content, updatedAt })` applies the route's own preconditions,
  * and returns the timestamps to store.
  */
-async function saveActivity(context, caller, body, prepare) {
+async function saveActivity(context, caller, body, prepareSave) {
   const { db, clock } = context;
   const { shouldPublish, expectedUpdatedAt, ...fields } = body;
   const photoId = await resolvePhotoId(context, caller, fields);
@@ -76,7 +76,7 @@ async function saveActivity(context, caller, body, prepare) {
     const stored = await findOwnActivity(db, transaction, caller, body.id);
     if (stored?.isTakenDown) throw createTakenDownError(body.id);
     const updatedAt = getNextUpdatedAt(stored, clock.now());
-    const timestamps = await prepare(transaction, { stored, content, updatedAt });
+    const timestamps = await prepareSave(transaction, { stored, content, updatedAt });
 
     const wasPublished = stored?.status === 'published';
     const isPublished = shouldPublish || wasPublished;
@@ -92,16 +92,14 @@ async function saveActivity(context, caller, body, prepare) {
  * updatedAt are equal until then.
  */
 export function createActivity(context, caller, body) {
-  return saveActivity(
-    context,
-    caller,
-    body,
-    async (transaction, { stored, content, updatedAt }) => {
-      if (stored) assertNoConflict(stored, content, stored.createdAt);
-      else await assertCanCreate(context.db, transaction, caller, body.id);
+  async function prepareCreate(transaction, { stored, content, updatedAt }) {
+    if (!stored) await assertCanCreate(context.db, transaction, caller, body.id);
+    if (!stored || stored.updatedAt === stored.createdAt)
       return { createdAt: updatedAt, updatedAt };
-    },
-  );
+    assertNoConflict(stored, content, stored.createdAt);
+    return { updatedAt };
+  }
+  return saveActivity(context, caller, body, prepareCreate);
 }
 
 export function updateActivity(context, caller, body) {

@@ -44,6 +44,12 @@ export async function saveWithinDailyLimit(context, caller, submission) {
   }
 
   const sameKey = collection.where('userId', '==', caller.id).where(keyField, '==', key);
+  const idPrefix = `${caller.id}_${getMadridDay(now)}`;
+  const dayRefs = Array.from({ length: maxPerDay }, (_, index) =>
+    collection.doc(`${idPrefix}_${index}`),
+  );
+  // In this order: an id skipped as taken may hold this key, and the query then finds it.
+  const missingDocuments = (await context.db.getAll(...dayRefs)).filter(({ exists }) => !exists);
   const [stored] = (await sameKey.get()).docs;
   if (stored) {
     await runMemberTransaction(context, caller, async (transaction) => {
@@ -51,8 +57,8 @@ export async function saveWithinDailyLimit(context, caller, submission) {
     });
     return;
   }
-  for (let index = 0; index < maxPerDay; index += 1) {
-    if (await claimId(collection.doc(`${caller.id}_${getMadridDay(now)}_${index}`))) return;
+  for (const { ref } of missingDocuments) {
+    if (await claimId(ref)) return;
   }
   throw new ApiError(
     limitErrorCode,
