@@ -1,6 +1,6 @@
 import { InputError } from '../../cli/InputError.js';
 import { quoteValue } from '../fields/text.js';
-import { mapColumns, normaliseHeader } from './mapColumns.js';
+import { mapColumns, normaliseHeaders } from './mapColumns.js';
 import { parseRecords } from './parseRecords.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
@@ -23,7 +23,7 @@ function assertUsableHeader({ line, values, indexByColumn }, organiser) {
   const missingColumn = findMissingColumn(indexByColumn, organiser);
   if (missingColumn) throw new InputError(`The header at line ${line} has no ${missingColumn}.`);
 
-  const headers = values.map(normaliseHeader);
+  const headers = normaliseHeaders(values);
   for (const index of indexByColumn.values()) {
     if (headers.lastIndexOf(headers[index]) !== index) {
       throw new InputError(

@@ -31,19 +31,38 @@ const COLUMN_BY_HEADER = createSynonymMap({
     entitatorganitzadora, entidadorganizadora, entitat, entidad`,
 });
 
+const DATE_HEADERS = ['date', 'data', 'fecha', 'day', 'dia'];
+const START_HEADERS = ['start', 'starts', 'inici', 'inicio', 'comienzo', 'from', 'des', 'desde'];
+
 const FILLER_WORD_PATTERN = /\b(d|de|del|l|la|el|a|i|y|and|of|the|en|in|eur|euros)\b/g;
 const ACTIVITY_WORD_PATTERN =
   /\b(activitat|actividad|activity|acte|acto|esdeveniment|evento|event)\b/g;
 
 /** Reduces `Data d'inici`, `DATA_INICI` and `Data inici de l'acte (dd/mm/aaaa)` to `datainici`. */
-export function normaliseHeader(header) {
+function normaliseHeader(header) {
   const words = normaliseText(header.split(/[([]/)[0]).replace(FILLER_WORD_PATTERN, '');
   return (words.replace(ACTIVITY_WORD_PATTERN, '').trim() || words).replaceAll(' ', '');
 }
 
+/**
+ * Normalises the headers, and resolves those that depend on another: `Inici` is a time beside
+ * `Data`, and `Hora` is the end time after `Data fi` if an earlier column has the start time.
+ */
+export function normaliseHeaders(rawHeaders) {
+  const headers = rawHeaders.map(normaliseHeader);
+  const columns = headers.map((header) => COLUMN_BY_HEADER.get(header));
+  const hasDateAlone =
+    headers.some((header) => DATE_HEADERS.includes(header)) && !columns.includes('startTime');
+  return headers.map((header, index) => {
+    if (hasDateAlone && START_HEADERS.includes(header)) return 'starttime';
+    const isSecondTime = columns[index] === 'startTime' && columns.indexOf('startTime') < index;
+    return isSecondTime && columns[index - 1] === 'end' ? 'endtime' : header;
+  });
+}
+
 /** Returns a Map from each of the importer's columns that headers name to its index. */
 export function mapColumns(headers) {
-  const normalisedHeaders = headers.map(normaliseHeader);
+  const normalisedHeaders = normaliseHeaders(headers);
   const indexByColumn = new Map();
   for (const [header, column] of COLUMN_BY_HEADER) {
     const index = normalisedHeaders.indexOf(header);

@@ -26,6 +26,9 @@ function getMaxCellCount(header, records) {
 function buildRow({ line, values }, header, maxCellCount) {
   const cells = {};
   header.indexByColumn.forEach((index, column) => (cells[column] = values[index]));
+  // Data tools write a whole number as `101.0` when its column has an empty cell.
+  cells.id &&= cells.id.replace(/^(\d+)[.,]0$/, '$1');
+  cells.title &&= stripHtml(cells.title);
   cells.description &&= stripHtml(cells.description);
   const row = { position: `line ${line}`, cells };
   if (values.length <= maxCellCount) return row;

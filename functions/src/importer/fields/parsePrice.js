@@ -13,6 +13,8 @@ const FREE_PATTERN = new RegExp(
   `^(${FREE_SUBJECT} )*${FREE_WORD}( [iy] ${FREE_WORD})?( ${FREE_SUBJECT})?( ${BOOKING_NOTE})?$`,
 );
 
+// A space between thousands, or a final full stop.
+const AMOUNT_PADDING_PATTERN = /(?<=^\d) (?=\d{3}\b)|\.$/g;
 const AMOUNT_PATTERN = /\d ?(€|eur)|€ ?\d/i;
 const LEADING_PRICE_PATTERN =
   /^(?:(?:preus?|precios?|price|entrada|entrades|tarifa|tiquet|únic|única|único):? )*(?<generalLabel>(?:general|normal|adults?|adultos):? )?(?<amount>€ ?\d+(?:[.,]\d+)*|\d[\d.,'’]* ?(?:€|euros?))(?<rest>.*)$/is;
@@ -32,7 +34,8 @@ function findLeadingAmount(text) {
 
 /** Returns `{ isFree, priceEur }`, or null unless the text states one price for the general public. */
 export function parsePrice(text) {
-  const priceEur = parsePriceEur(text.replace(/\.$/, '')) ?? findLeadingAmount(text);
+  const priceEur =
+    parsePriceEur(text.replace(AMOUNT_PADDING_PATTERN, '')) ?? findLeadingAmount(text);
   if (priceEur === null) return FREE_PATTERN.test(normaliseText(text)) ? FREE : null;
   if (priceEur === 0) return FREE;
   return priceEur <= LIMITS.priceEur.max ? { isFree: false, priceEur } : null;

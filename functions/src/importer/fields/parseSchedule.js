@@ -8,14 +8,17 @@ import { quoteValue } from './text.js';
 
 const MIDNIGHT = '00:00';
 const END_OF_DAY = '23:59';
+// A spreadsheet's day count, which starts in 1900 or 1904 depending on the workbook.
+const SERIAL_DATE_PATTERN = /^\d{5}([.,]\d+)?$/;
 const SINGLE_NUMBER_PATTERN = /^[\d:.,]+ ?h?$/i;
 
 function parseDateCell(column, text) {
   const date = parseDate(text);
   if (date) return date;
-  throw new RowError(
-    `${column} ${quoteValue(text)} is not a valid date. Write it day first, as 14/03/2027 or 14/03/2027 18:30.`,
-  );
+  const fix = SERIAL_DATE_PATTERN.test(text)
+    ? 'Format its column as a date and save the file again.'
+    : 'Write it day first, as 14/03/2027 or 14/03/2027 18:30.';
+  throw new RowError(`${column} ${quoteValue(text)} is not a valid date. ${fix}`);
 }
 
 function parseEndCell(text) {
@@ -37,9 +40,11 @@ function parseTimeCell(column, text, warn) {
 
 // A spreadsheet column formatted as date and time shows every date alone with 00:00.
 function parseDateCells(cells) {
-  const dates = [parseDateCell('start', cells.start), parseEndCell(cells.end)];
-  const hasTime = dates.some(({ time, endTime }) => endTime || (time && time !== MIDNIGHT));
-  return hasTime ? dates : dates.map(({ day }) => ({ day }));
+  const start = parseDateCell('start', cells.start);
+  const end = parseEndCell(cells.end);
+  const endTime = start.endTime ?? end.time ?? MIDNIGHT;
+  const areDatesAlone = start.time === MIDNIGHT && endTime === MIDNIGHT;
+  return areDatesAlone ? [{ day: start.day }, { day: end.day }] : [start, end];
 }
 
 function mergeTimes(column, times) {
@@ -84,7 +89,8 @@ export function parseSchedule(cells, { now, warn }) {
   const endHours = parseTimeCell('end time', cells.endTime, warn);
 
   const startTime = mergeTimes('start time', [startDate.time, startHours.time]);
-  const endTimes = [endDate.time, endHours.time, startDate.endTime, startHours.endTime];
+  const rangeEndTimes = [startDate, startHours, endDate, endHours].map(({ endTime }) => endTime);
+  const endTimes = [endDate.time, endHours.time, ...rangeEndTimes];
   const start = { day: startDate.day, time: startTime };
   const end = { day: endDate.day, time: mergeTimes('end time', endTimes) };
   const startInstant = toInstant(start.day, start.time ?? MIDNIGHT);

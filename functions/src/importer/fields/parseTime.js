@@ -2,6 +2,8 @@ const TIME_PATTERN =
   /^(?:a les |a las |a la |at )?(\d{1,2})(?: ?[:.,'’h] ?(\d\d)(?::\d\d(?:\.\d+)?)?)? ?(?:([ap])\.? ?m|h|hs|hrs?|hores|horas)?\.?$/i;
 const RANGE_PATTERN =
   /^(?:de les |de las |de |d['’]|from )?(\d.{0,12}?) ?(?:[-–—]| a | to | fins a? ?| hasta ) ?(?:l[ae]s )?(\d.{0,12})$/i;
+// The start of `6-8 pm` can be in the morning or the evening.
+const SHARED_MERIDIEM_PATTERN = /^(from )?[^m]*p\.? ?m\.?$/i;
 const LATEST_OVERNIGHT_END = '08:00';
 
 function toHourOfDay(hour, meridiem) {
@@ -27,6 +29,6 @@ export function parseTimeRange(text) {
   const singleTime = parseTime(text);
   if (singleTime) return { time: singleTime, endTime: null };
   const [time, endTime] = RANGE_PATTERN.exec(text)?.slice(1).map(parseTime) ?? [];
-  if (!time || !endTime) return null;
+  if (!time || !endTime || SHARED_MERIDIEM_PATTERN.test(text)) return null;
   return time <= endTime || isOvernight(time, endTime) ? { time, endTime } : null;
 }

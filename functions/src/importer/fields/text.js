@@ -1,7 +1,10 @@
 import { compile } from 'html-to-text';
 
 const INVISIBLE_CHARACTER_PATTERN = /[\0-\x08\x0e-\x1f\x7f-\x9f\u00ad\u200b\ufeff]/g;
-const HTML_PATTERN = /<\/?(p|br|div|span|a|b|i|u|em|strong|ul|ol|li|h\d)\b[^<>]*>|&#?\w{2,8};/i;
+const HTML_PATTERN =
+  /<\/?(p|br|div|span|a|b|i|u|em|strong|ul|ol|li|h\d)( [\w-]+=[^<>]*| ?\/)?>|&#?\w{2,8};/i;
+// A source that shortens its HTML can cut it inside a tag.
+const CUT_TAG_PATTERN = /<\/?[a-z]+(?: [^<>]{0,200})?(?=(\.{3}|…)$)/;
 const MAX_QUOTED_LENGTH = 60;
 
 const convertHtml = compile({
@@ -34,7 +37,8 @@ export function toSingleLine(text) {
 }
 
 /** Converts formatting tags and entities. Other text, such as `<12 anys`, is returned as it is. */
-export function stripHtml(text) {
+export function stripHtml(sourceText) {
+  const text = sourceText.replace(CUT_TAG_PATTERN, '');
   if (!HTML_PATTERN.test(text)) return text;
   const hasLineBreakTags = /<(p|br|div|li)\b/i.test(text);
   return cleanText(convertHtml(hasLineBreakTags ? text : text.replaceAll('\n', '<br>')));

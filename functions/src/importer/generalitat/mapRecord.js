@@ -8,8 +8,10 @@ import { getCategory } from './getCategory.js';
 // Any sign that somebody pays, or that only some people or days are free.
 const PAYMENT_HINT_PATTERN =
   /\b(compra\w*|pagament|pagar|preus?|venda|taquilla|abonaments?|inclos\w*|descomptes?|excepte|algun\w*|menors|majors|socis|abonats|gratuit\w* (per|pels|fins|el|els|nomes))\b/;
-const DURATION_PATTERN = /[ .(]+durada\b.*$/i;
-const ACTIVITY_LINK_PATTERN = /Podeu consultar(?:(?!<\/p>).){0,400}?<a [^<>]*?href="([^"]+)"/is;
+const SENTENCE_BREAK_PATTERN = /(?<=\d ?h)[ .(]+(?=\p{Lu}|durada)/u;
+const CLOCK_TIME_PATTERN = /\d ?h\b|\d[.:]\d\d|\bles \d/;
+const ACTIVITY_LINK_PATTERN =
+  /(?:podeu consultar|més informació)(?:(?!<\/p>).){0,400}?<a [^<>]*?href="([^"]+)"/is;
 
 /** Every field can be missing, and older years have HTML in any of them. */
 function getText(record, field) {
@@ -42,11 +44,12 @@ function getPrice(record, description) {
 
 /** The hours of an activity of several days are opening hours or sessions, not its start and end. */
 function getSchedule(record) {
-  const start = getLine(record, 'data_inici');
-  const end = getLine(record, 'data_fi');
+  const [start] = getLine(record, 'data_inici').split('T');
+  const [end] = getLine(record, 'data_fi').split('T');
   if (end && end !== start) return { start, end };
-  const hours = getLine(record, 'horari').replace(DURATION_PATTERN, '');
-  return { start, startTime: parseTimeRange(hours) ? hours : '' };
+  const [hours, ...remarks] = getLine(record, 'horari').split(SENTENCE_BREAK_PATTERN);
+  const isOnlyTime = parseTimeRange(hours) && !CLOCK_TIME_PATTERN.test(remarks.join(' '));
+  return { start, startTime: isOnlyTime ? hours : '' };
 }
 
 /** Reads `agenda:ubicacions/<province>/<comarca>/<municipality>`. */

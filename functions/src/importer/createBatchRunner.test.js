@@ -1,0 +1,20 @@
+import { BATCH_SIZE, createBatchRunner } from './createBatchRunner.js';
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+test('runBatches writes no faster than maxWritesPerSecond', async () => {
+  const items = new Array(2 * BATCH_SIZE).fill(0);
+  const writeBatch = jest.fn();
+  const runBatches = createBatchRunner({
+    totalCount: items.length,
+    maxWritesPerSecond: BATCH_SIZE,
+  });
+
+  runBatches(items, writeBatch);
+
+  await jest.advanceTimersByTimeAsync(999);
+  expect(writeBatch).toHaveBeenCalledTimes(1);
+  await jest.advanceTimersByTimeAsync(1);
+  expect(writeBatch).toHaveBeenCalledTimes(2);
+});
