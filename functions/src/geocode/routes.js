@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { hasLiteralMatch } from '../domain/geocoder/matchPlaces.js';
 import {
   findNearestPlace,
   latitudeSchema,
@@ -27,17 +28,17 @@ const geocodeSchema = z
   })
   .check(requireWithoutSearchText('lat'), requireWithoutSearchText('lng'));
 
-// A venue has exact coordinates, so it outranks an address, which has only its town's.
-function mergeResults(places, venues) {
-  const bestPlaces = places.slice(0, MAX_PLACE_RESULTS - venues.length);
-  return places[0]?.kind === 'address' ? [...venues, ...bestPlaces] : [...bestPlaces, ...venues];
+// A venue outranks a corrected typo, and an address, which has only its town's coordinates.
+function searchPlacesAndVenues(activities, searchText) {
+  const venues = searchVenues(activities, searchText, MAX_VENUE_RESULTS);
+  const places = searchPlaces(searchText).slice(0, MAX_PLACE_RESULTS - venues.length);
+  return hasLiteralMatch(searchText) ? [...places, ...venues] : [...venues, ...places];
 }
 
 export function createGeocodeRoutes({ searchIndex }) {
   async function geocode({ body: { searchText, lat, lng } }) {
     if (searchText === undefined) return { results: [findNearestPlace({ lat, lng })] };
-    const venues = searchVenues(await searchIndex.getActivities(), searchText, MAX_VENUE_RESULTS);
-    return { results: mergeResults(searchPlaces(searchText), venues) };
+    return { results: searchPlacesAndVenues(await searchIndex.getActivities(), searchText) };
   }
 
   return [{ name: 'geocode', access: 'public', schema: geocodeSchema, handle: geocode }];

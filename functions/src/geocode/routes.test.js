@@ -58,6 +58,12 @@ test('geocode ranks a venue after its town and before a bare address', async () 
   expect([firstForTown.kind, firstForStreet.kind]).toEqual(['municipality', 'venue']);
 });
 
+test('geocode ranks a venue before towns that match only with a typo', async () => {
+  await backend.createPublishedActivity({ addressText: 'MACBA', town: 'Barcelona' });
+
+  expect((await geocode({ searchText: 'macba' }))[0].label).toBe('MACBA');
+});
+
 test('geocode offers a venue published after an earlier search', async () => {
   await geocode({ searchText: 'atlantida' });
   await backend.createPublishedActivity(THEATRE);

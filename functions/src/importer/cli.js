@@ -22,7 +22,7 @@ const OPTIONS = {
 };
 
 // Firestore allows 500 writes a second to a collection with a sequential indexed field.
-const REAL_PROJECT_WRITES_PER_SECOND = 400;
+const REAL_PROJECT_THROTTLE = { maxWritesPerSecond: 400, concurrency: 2 };
 
 function printProgress({ completedCount, totalCount }) {
   const isOverwritten = process.stderr.isTTY && completedCount < totalCount;
@@ -50,7 +50,7 @@ async function main(args) {
     encoding: values.encoding,
     isDryRun,
     shouldPrune: values.prune,
-    maxWritesPerSecond: values.project ? REAL_PROJECT_WRITES_PER_SECOND : Infinity,
+    ...(values.project && REAL_PROJECT_THROTTLE),
     onProgress: printProgress,
   };
   const db = await connectIfNeeded(values.project, isDryRun);

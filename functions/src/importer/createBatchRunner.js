@@ -3,21 +3,31 @@ export const BATCH_SIZE = 200;
 
 const sleep = (durationMs) => new Promise((resolve) => setTimeout(resolve, durationMs));
 
+function splitIntoChunks(items, chunkSize) {
+  return Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, index) =>
+    items.slice(index * chunkSize, (index + 1) * chunkSize),
+  );
+}
+
 /**
- * Returns `runBatches(items, writeBatch)`, which calls writeBatch on each slice of items in turn,
- * at no more than maxWritesPerSecond, and resolves to the results.
+ * Returns `runBatches(items, writeBatch)`, which calls writeBatch on `concurrency` batches of items
+ * at a time, at no more than maxWritesPerSecond, and resolves to the results.
  */
-export function createBatchRunner({ totalCount, maxWritesPerSecond = Infinity, onProgress }) {
+export function createBatchRunner({
+  totalCount,
+  concurrency = 4,
+  maxWritesPerSecond = Infinity,
+  onProgress,
+}) {
   let completedCount = 0;
   return async function runBatches(items, writeBatch) {
     const results = [];
-    for (let startIndex = 0; startIndex < items.length; startIndex += BATCH_SIZE) {
-      const batch = items.slice(startIndex, startIndex + BATCH_SIZE);
-      const minDurationMs = (1000 * batch.length) / maxWritesPerSecond;
-      const [result] = await Promise.all([writeBatch(batch), sleep(minDurationMs)]);
-      results.push(result);
-      completedCount += batch.length;
+    for (const chunk of splitIntoChunks(items, concurrency * BATCH_SIZE)) {
+      const throttle = sleep((1000 * chunk.length) / maxWritesPerSecond);
+      results.push(...(await Promise.all(splitIntoChunks(chunk, BATCH_SIZE).map(writeBatch))));
+      completedCount += chunk.length;
       await onProgress?.({ completedCount, totalCount });
+      await throttle;
     }
     return results;
   };

@@ -8,6 +8,7 @@ test('runBatches writes no faster than maxWritesPerSecond', async () => {
   const writeBatch = jest.fn();
   const runBatches = createBatchRunner({
     totalCount: items.length,
+    concurrency: 1,
     maxWritesPerSecond: BATCH_SIZE,
   });
 

@@ -37,14 +37,10 @@ function buildReport({ file, agenda, rows, missingActivities, prunedActivities }
 }
 
 /** Resolves to the rows with their final outcomes. Pruning is last, so a failed run removes nothing. */
-async function applyPlan(
-  dependencies,
-  { plannedRows, prunedActivities },
-  { maxWritesPerSecond, onProgress },
-) {
+async function applyPlan(dependencies, { plannedRows, prunedActivities }, options) {
   const pendingRows = plannedRows.filter(needsWrite);
   const totalCount = pendingRows.length + prunedActivities.length;
-  const runBatches = createBatchRunner({ totalCount, maxWritesPerSecond, onProgress });
+  const runBatches = createBatchRunner({ ...options, totalCount });
   const writtenBatches = await runBatches(pendingRows, (batch) => writeRows(dependencies, batch));
   await runBatches(prunedActivities, (batch) => unpublishActivities(dependencies, batch));
   return [...plannedRows.filter((row) => !needsWrite(row)), ...writtenBatches.flat()];
@@ -61,8 +57,9 @@ async function applyPlan(
  * @param {string} [options.encoding] A TextDecoder label; UTF-8 by default.
  * @param {boolean} [options.isDryRun]
  * @param {boolean} [options.shouldPrune] Unpublishes the report's missingActivities.
+ * @param {number} [options.concurrency] The number of commits in flight.
  * @param {number} [options.maxWritesPerSecond]
- * @param {(progress: { completedCount, totalCount }) => void} [options.onProgress] Awaited after each commit.
+ * @param {(progress: { completedCount, totalCount }) => void} [options.onProgress]
  * @returns {Promise<ImportReport>}
  */
 export async function importAgenda({ db, clock }, options) {

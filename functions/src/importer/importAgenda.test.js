@@ -17,7 +17,11 @@ const FAIR = { id: '2', title: 'Fira', start: '2027-03-20' };
 const TWO_BATCHES = Array.from({ length: BATCH_SIZE + 1 }, (_, index) => ({ id: `${index}` }));
 
 async function importRows(rows, options) {
-  return importAgenda(backend, { filePath: await writeAgendaFile(buildCsv(rows)), ...options });
+  return importAgenda(backend, {
+    filePath: await writeAgendaFile(buildCsv(rows)),
+    concurrency: 1,
+    ...options,
+  });
 }
 
 async function searchAroundVic() {

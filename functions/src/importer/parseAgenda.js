@@ -1,6 +1,5 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 
-import { createTownFinder } from './fields/parseLocation.js';
 import { quoteValue } from './fields/text.js';
 import { getImportedActivityId, getImportedOrganiserId } from './importIds.js';
 import { normaliseCells } from './normaliseCells.js';
@@ -8,7 +7,7 @@ import { parseRow } from './parseRow.js';
 import { RowError } from './RowError.js';
 
 function buildActivity(rowId, fields) {
-  const contentHash = createHash('sha256').update(JSON.stringify(fields)).digest('base64url');
+  const contentHash = hash('sha256', JSON.stringify(fields), 'base64url');
   return {
     id: getImportedActivityId(rowId, fields),
     organiserId: getImportedOrganiserId(fields.organiserName),
@@ -34,7 +33,6 @@ function assertUnique({ importSource }, earlierRow) {
  */
 export function parseAgenda(rawRows, { now, defaultOrganiser }) {
   const defaultCells = normaliseCells({ organiser: defaultOrganiser });
-  const findCachedTown = createTownFinder();
   const rowByActivityId = new Map();
   const invalidRows = [];
 
@@ -44,7 +42,7 @@ export function parseAgenda(rawRows, { now, defaultOrganiser }) {
     const warnings = [];
     const warn = (message) => warnings.push(message);
     try {
-      const activity = buildActivity(row.cells.id, parseRow(row, { now, findCachedTown, warn }));
+      const activity = buildActivity(row.cells.id, parseRow(row, { now, warn }));
       assertUnique(activity, rowByActivityId.get(activity.id));
       rowByActivityId.set(activity.id, { position: row.position, activity, warnings });
     } catch (error) {

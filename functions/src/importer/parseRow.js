@@ -5,12 +5,16 @@ import { parsePrice, UNKNOWN_PRICE } from './fields/parsePrice.js';
 import { parseSchedule } from './fields/parseSchedule.js';
 import { parseUrl } from './fields/parseUrl.js';
 import { quoteValue, truncateText } from './fields/text.js';
+import { memoise } from './memoise.js';
 import { RowError } from './RowError.js';
 
 const OPTIONAL_COLUMNS = {
-  category: { parse: parseCategory, warning: 'is not a known category; "other" was used.' },
+  category: {
+    parse: memoise(parseCategory),
+    warning: 'is not a known category; "other" was used.',
+  },
   setting: { parse: parseSetting, warning: 'is not "outdoor" or "indoor"; it was dropped.' },
-  url: { parse: parseUrl, warning: 'is not an http or https URL; it was dropped.' },
+  url: { parse: memoise(parseUrl), warning: 'is not an http or https URL; it was dropped.' },
   price: {
     parse: parsePrice,
     warning: `is not one amount from 0 to ${LIMITS.priceEur.max}, such as 8,50; it was added to the description instead.`,
@@ -50,7 +54,7 @@ function buildAddress({ venue, address }) {
  * Returns the activity fields of a row, or throws a RowError.
  *
  * @param {import('./readAgendaFile.js').AgendaRow} row With normalised cells.
- * @param {{ now: Date, findCachedTown: Function, warn: (message: string) => void }} context
+ * @param {{ now: Date, warn: (message: string) => void }} context
  */
 export function parseRow({ cells, notes = [], attribution = null, error }, context) {
   const { warn } = context;

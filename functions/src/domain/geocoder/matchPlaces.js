@@ -46,6 +46,8 @@ export function matchShortName(name) {
 function isMistypedPrefix(typedText, name) {
   const { length } = typedText;
   if (length <= MIN_TYPO_LENGTH) return name.startsWith(typedText);
+  // Rejects most names early: after a typo in the first letter, the rest must be intact.
+  if (typedText[0] !== name[0] && !name.includes(typedText.slice(2))) return false;
   return [length, length - 1, length + 1].some((prefixLength) =>
     isWithinOneEdit(typedText, name.slice(0, prefixLength)),
   );
@@ -61,6 +63,15 @@ function matchMistypedName({ compact, words }) {
       words.every((word) => entry.words.some((nameWord) => isMistypedPrefix(word, nameWord))),
     ),
   ];
+}
+
+/** Returns true if a name matches searchText as it was typed, without correcting a typo. */
+export function hasLiteralMatch(searchText) {
+  const searchKey = buildNameKey(searchText);
+  const matchesWords = createWordPrefixMatcher(searchKey);
+  return getEntries().some(
+    (entry) => entry.compact.startsWith(searchKey.compact) || matchesWords(entry),
+  );
 }
 
 /**

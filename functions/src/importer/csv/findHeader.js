@@ -5,7 +5,7 @@ import { parseRecords } from './parseRecords.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const SEARCHED_RECORD_COUNT = 30;
-const SEARCHED_CHARACTER_COUNT = 16_384;
+const SEARCHED_CHARACTER_COUNT = 8192;
 const MIN_COLUMN_COUNT = 2;
 
 function findMissingColumn(indexByColumn, organiser) {

@@ -6,6 +6,7 @@ import {
   LIMITS,
   searchPlaces,
 } from '../../domain/index.js';
+import { memoise } from '../memoise.js';
 import { RowError } from '../RowError.js';
 import { quoteValue, truncateText } from './text.js';
 
@@ -20,13 +21,15 @@ function describeCoordinates({ lat, lng }) {
   return `lat ${quoteValue(lat)}, lng ${quoteValue(lng)}`;
 }
 
+const suggestPlace = memoise((text) => searchPlaces(text)[0]);
+
 function createUnlocatedError(cells) {
   const coordinatesCause =
     cells.lat || cells.lng
       ? `${describeCoordinates(cells)} is not a point in Catalonia`
       : 'the row has no coordinates';
   if (!cells.town) return new RowError(`town is empty, and ${coordinatesCause}.`);
-  const [suggestion] = searchPlaces(cells.town);
+  const suggestion = suggestPlace(cells.town);
   const example = suggestion ? `, such as "${suggestion.town}",` : '';
   return new RowError(
     `town ${quoteValue(cells.town)} does not identify a municipality, and ${coordinatesCause}. ` +
@@ -41,20 +44,13 @@ function locateByCoordinates(cells, coordinates) {
   return { ...coordinates, town, isLocationApproximate: false };
 }
 
-/** Returns a findTown that caches its results and also reads `Barcelona - Biblioteca Clarà`. */
-export function createTownFinder() {
-  const placeByName = new Map();
-  return (name) => {
-    if (!placeByName.has(name))
-      placeByName.set(name, findTown(name) ?? findTown(name.split(/ [-–] /)[0]));
-    return placeByName.get(name);
-  };
-}
+/** Extends findTown to a town followed by a venue, such as `Barcelona - Biblioteca Clarà`. */
+export const parseTown = memoise((text) => findTown(text) ?? findTown(text.split(/ [-–] /)[0]));
 
 /** Returns `{ lat, lng, town, isLocationApproximate }`. */
-export function parseLocation(cells, { findCachedTown, warn }) {
+export function parseLocation(cells, { warn }) {
   const coordinates = { lat: parseDegrees(cells.lat), lng: parseDegrees(cells.lng) };
-  const place = findCachedTown(cells.town);
+  const place = parseTown(cells.town);
   if (!place) return locateByCoordinates(cells, coordinates);
 
   const town = place.kind === 'locality' ? place.label : place.town;

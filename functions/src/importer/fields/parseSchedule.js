@@ -1,6 +1,7 @@
 import { addYears } from 'date-fns/addYears';
 
 import { addDays, LIMITS, toMadridInstant } from '../../domain/index.js';
+import { memoise } from '../memoise.js';
 import { RowError } from '../RowError.js';
 import { parseDate } from './parseDate.js';
 import { isOvernight, parseTime, parseTimeRange } from './parseTime.js';
@@ -53,8 +54,11 @@ function mergeTimes(column, times) {
   return time;
 }
 
+// The time zone conversion is the slowest step of a row.
+const convertWallClock = memoise((wallClock) => toMadridInstant(...wallClock.split(' ')));
+
 function toInstant(day, time) {
-  return time === '24:00' ? toMadridInstant(addDays(day, 1)) : toMadridInstant(day, time);
+  return convertWallClock(time === '24:00' ? addDays(day, 1) : `${day} ${time}`);
 }
 
 function getEndInstant(start, end) {

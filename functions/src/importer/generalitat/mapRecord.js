@@ -1,4 +1,5 @@
 import { normaliseText } from '../../domain/index.js';
+import { parseTown } from '../fields/parseLocation.js';
 import { hasAmount, parsePrice } from '../fields/parsePrice.js';
 import { parseTimeRange } from '../fields/parseTime.js';
 import { parseUrl } from '../fields/parseUrl.js';
@@ -53,10 +54,10 @@ function getSchedule(record) {
 }
 
 /** Reads `agenda:ubicacions/<province>/<comarca>/<municipality>`. */
-function getTown(record, findCachedTown) {
+function getTown(record) {
   const tag = getLine(record, 'municipi') || getLine(record, 'comarca_i_municipi');
   const slug = /^[^/,]+\/[^/,]+\/[^/,]+\/([^/,]+)$/.exec(tag)?.[1] ?? tag;
-  return findCachedTown(slug)?.label ?? getLine(record, 'localitat');
+  return parseTown(slug)?.label ?? getLine(record, 'localitat');
 }
 
 /** `url` is the venue's home page, so the links to the activity itself come first. */
@@ -77,12 +78,12 @@ function buildNote(heading, text) {
 }
 
 /** Returns the `cells`, `notes` and `error` of an AgendaRow for a record of the Agenda Cultural. */
-export function mapRecord(record, findCachedTown) {
+export function mapRecord(record) {
   const description = getText(record, 'descripcio_html') || getText(record, 'descripcio');
   const [code, venue, address, lat, lng] = ['codi', 'espai', 'adre_a', 'latitud', 'longitud'].map(
     (field) => getLine(record, field),
   );
-  const town = getTown(record, findCachedTown);
+  const town = getTown(record);
   const placeKey = normaliseText(`${town} ${venue || address}`) || `${lat} ${lng}`;
   const isOnline = /^(virtual|en linia|online)$/.test(normaliseText(getLine(record, 'modalitat')));
 

@@ -1,6 +1,5 @@
 import { InputError } from '../../cli/InputError.js';
 import { assertRowCount } from '../assertRowCount.js';
-import { createTownFinder } from '../fields/parseLocation.js';
 import { mapRecord } from './mapRecord.js';
 
 const DEFAULT_ORGANISER = 'Agenda Cultural de Catalunya';
@@ -30,9 +29,8 @@ export function readGeneralitatAgenda(text, { organiser = DEFAULT_ORGANISER }) {
   }
   assertRowCount(records.length);
 
-  const findCachedTown = createTownFinder();
   const rows = records.map((record, index) => {
-    const { cells, ...row } = mapRecord(record ?? {}, findCachedTown);
+    const { cells, ...row } = mapRecord(record ?? {});
     return {
       ...row,
       position: `record ${index + 1}`,
