@@ -11,5 +11,6 @@ export const COLLECTIONS = {
   searchIndex: 'searchIndex',
   suggestions: 'suggestions',
   suspensions: 'suspensions',
+  takedowns: 'takedowns',
   users: 'users',
 };

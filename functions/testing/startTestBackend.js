@@ -49,7 +49,8 @@ function createBackendHelpers(dependencies, baseUrl) {
     baseUrl,
     callRoute: (routeName, body, user) => callRoute(baseUrl, routeName, body, user),
     createMember,
-    createOrganiser: (profileOverrides) => createOrganiser(dependencies, profileOverrides),
+    createOrganiser: (profileOverrides, memberOverrides) =>
+      createOrganiser(dependencies, profileOverrides, memberOverrides),
     buildActivityFields: (overrides) => buildActivityFields(dependencies.clock.now(), overrides),
     createPublishedActivities: (overridesList) =>
       createPublishedActivities(dependencies, overridesList),

@@ -11,7 +11,7 @@ import {
 /** Creates an account in the Auth emulator. Returns `{ id, email, password, displayName, idToken }`. */
 export async function createMember(overrides = {}) {
   const account = {
-    email: `${randomUUID()}@example.cat`,
+    email: `anna.${randomUUID().slice(0, 8)}@example.cat`,
     password: randomUUID(),
     displayName: 'Anna Puig',
     ...overrides,
@@ -30,8 +30,8 @@ export async function createMember(overrides = {}) {
 }
 
 /** Creates a member with an organiser profile. Returns the member plus `profile`. */
-export async function createOrganiser({ db, clock }, profileOverrides = {}) {
-  const member = await createMember();
+export async function createOrganiser({ db, clock }, profileOverrides = {}, memberOverrides = {}) {
+  const member = await createMember(memberOverrides);
   const profile = {
     userId: member.id,
     name: 'Ateneu de Cardona',
