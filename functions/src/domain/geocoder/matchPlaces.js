@@ -20,14 +20,8 @@ const getEntries = createLazyValue(() =>
     ),
 );
 
-function filterPlaces(matchesEntry) {
-  return [
-    ...new Set(
-      getEntries()
-        .filter(matchesEntry)
-        .map((entry) => entry.place),
-    ),
-  ];
+function filterPlaces(matchesEntry, entries = getEntries()) {
+  return [...new Set(entries.filter(matchesEntry).map((entry) => entry.place))];
 }
 
 /** Returns the places with exactly this name or alias, municipalities first. */
@@ -46,8 +40,6 @@ export function matchShortName(name) {
 function isMistypedPrefix(typedText, name) {
   const { length } = typedText;
   if (length <= MIN_TYPO_LENGTH) return name.startsWith(typedText);
-  // Rejects most names early: after a typo in the first letter, the rest must be intact.
-  if (typedText[0] !== name[0] && !name.includes(typedText.slice(2))) return false;
   return [length, length - 1, length + 1].some((prefixLength) =>
     isWithinOneEdit(typedText, name.slice(0, prefixLength)),
   );
@@ -56,13 +48,18 @@ function isMistypedPrefix(typedText, name) {
 function matchMistypedName({ compact, words }) {
   // A digit is a house number, not a typo.
   if (compact.length < MIN_TYPO_LENGTH || /\d/.test(compact)) return [];
+  // One typo leaves either the first two letters or those from the fourth on intact.
+  const head = ` ${words[0].slice(0, 2)}`;
+  const tail = (words[0].length > MIN_TYPO_LENGTH ? words[0] : compact).slice(3);
+  const candidates = getEntries().filter(
+    (entry) => entry.spaced.includes(head) || entry.compact.includes(tail),
+  );
   return [
-    ...filterPlaces((entry) => isWithinOneEdit(compact, entry.compact)),
-    ...filterPlaces((entry) => isMistypedPrefix(compact, entry.compact)),
-    ...filterPlaces((entry) =>
+    (entry) => isWithinOneEdit(compact, entry.compact),
+    (entry) => isMistypedPrefix(compact, entry.compact),
+    (entry) =>
       words.every((word) => entry.words.some((nameWord) => isMistypedPrefix(word, nameWord))),
-    ),
-  ];
+  ].flatMap((matchesEntry) => filterPlaces(matchesEntry, candidates));
 }
 
 /** Returns true if a name matches searchText as it was typed, without correcting a typo. */
