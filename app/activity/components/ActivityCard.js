@@ -1,0 +1,67 @@
+import { formatKilometres, getLocalisedText } from '@cercavila/functions/domain';
+import { memo } from 'react';
+import { View } from 'react-native';
+
+import AppText from '../../common/components/AppText.js';
+import Card from '../../common/components/Card.js';
+import Touchable from '../../common/components/Touchable.js';
+import { categoryThemes, colors } from '../../common/theme.js';
+import FavouriteIconButton from '../../favourites/components/FavouriteIconButton.js';
+import useFormatContext from '../hooks/useFormatContext.js';
+import useOpenActivity from '../hooks/useOpenActivity.js';
+import { formatSchedule } from '../utils/formatDates.js';
+import { formatPrice } from '../utils/formatPrice.js';
+import { joinParts } from '../utils/joinParts.js';
+import ActivityThumbnail from './ActivityThumbnail.js';
+import { cardStyles, THUMBNAIL_SIZE } from './cardStyles.js';
+import PriceText from './PriceText.js';
+
+/**
+ * A published activity as a row of a list.
+ * @param {object} props
+ * @param {string} [props.rangeStartDay] The first searched day. See formatSchedule.
+ * @param {Function} [props.onPress] Receives the activity, and replaces opening its detail.
+ * Other props, such as accessibilityActions, go to the row's button.
+ */
+function ActivityCard({ activity, rangeStartDay, onPress, ...touchableProps }) {
+  const context = useFormatContext();
+  const openActivity = useOpenActivity();
+
+  const { title } = getLocalisedText(activity, context.language);
+  const schedule = formatSchedule(activity, { ...context, rangeStartDay });
+  const location = joinParts([
+    activity.town,
+    activity.distanceKm !== undefined && formatKilometres(activity.distanceKm, context.language),
+  ]);
+
+  return (
+    <Card>
+      <Touchable
+        aria-label={joinParts([title, schedule, location, formatPrice(activity, context)], ', ')}
+        accessibilityHint={context.t('activity.openHint')}
+        style={cardStyles.row}
+        onPress={() => (onPress ?? openActivity)(activity)}
+        {...touchableProps}
+      >
+        <ActivityThumbnail activity={activity} size={THUMBNAIL_SIZE} />
+        <View style={cardStyles.texts}>
+          <AppText variant="caption" color={categoryThemes[activity.category].color}>
+            {schedule}
+          </AppText>
+          <AppText variant="cardTitle" numberOfLines={2}>
+            {title}
+          </AppText>
+          <View style={cardStyles.besideCornerButton}>
+            <AppText variant="small" color={colors.muted} numberOfLines={2}>
+              {location}
+            </AppText>
+            <PriceText activity={activity} variant="label" />
+          </View>
+        </View>
+      </Touchable>
+      <FavouriteIconButton activity={activity} style={cardStyles.cornerButton} />
+    </Card>
+  );
+}
+
+export default memo(ActivityCard);

@@ -1,0 +1,35 @@
+import { getLocalisedText } from '@cercavila/functions/domain';
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import useMemberAction from '../../auth/hooks/useMemberAction.js';
+import useSessionUser from '../../auth/hooks/useSessionUser.js';
+import useServices from '../../common/hooks/useServices.js';
+
+/**
+ * Returns `{ isFavourite, accessibleName, toggleFavourite }`. A change to another activity does not
+ * render the caller. A visitor's toggleFavourite goes through sign-in.
+ */
+export default function useFavouriteToggle(activity) {
+  const { t, i18n } = useTranslation();
+  const { favourites } = useServices();
+  const runMemberAction = useMemberAction();
+  const user = useSessionUser();
+  const isFavourite = useStore(
+    favourites.cacheStore,
+    ({ userId, entriesById }) => userId === user?.id && activity.id in entriesById,
+  );
+
+  function toggleFavourite() {
+    impactAsync(ImpactFeedbackStyle.Light);
+    if (isFavourite) favourites.remove(activity.id);
+    else runMemberAction({ type: 'addFavourite', activity });
+  }
+
+  const { title } = getLocalisedText(activity, i18n.language);
+  const accessibleName = t(isFavourite ? 'favourites.removeNamed' : 'favourites.addNamed', {
+    title,
+  });
+  return { isFavourite, accessibleName, toggleFavourite };
+}

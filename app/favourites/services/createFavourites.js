@@ -1,0 +1,82 @@
+import { ApiError, LIMITS } from '@cercavila/functions/domain';
+import { focusManager, onlineManager } from '@tanstack/react-query';
+
+import { getErrorMessage } from '../../common/i18n/errorMessages.js';
+import { showToast } from '../../common/utils/showToast.js';
+import { createEntry, omitEntry } from '../utils/favouriteEntries.js';
+import { createFavouriteStores } from './createFavouriteStores.js';
+import { createFavouriteSync } from './createFavouriteSync.js';
+
+/**
+ * Returns the favourites of the signed-in user. `add` and `remove` change cacheStore without
+ * waiting for the network, and queue the change for the server.
+ */
+export function createFavourites({ apiClient, clock, i18n, session, storage }) {
+  const { cacheStore, queueStore, setOwner, hydration } = createFavouriteStores({ storage, clock });
+  const showError = (error) => showToast(getErrorMessage(i18n.t, error), { tone: 'danger' });
+  const sync = createFavouriteSync({
+    apiClient,
+    session,
+    cacheStore,
+    queueStore,
+    onChangeRejected: showError,
+  });
+
+  /** Only the last change of an activity matters, so it replaces the earlier one in the queue. */
+  function applyChange(change, entriesById) {
+    queueStore.setState(({ changes }) => ({
+      changes: [...changes.filter(({ activityId }) => activityId !== change.activityId), change],
+    }));
+    cacheStore.setState({ entriesById });
+    sync.flushQueue();
+  }
+
+  async function addFavourite(activity) {
+    await hydration;
+    const entriesById = {
+      ...cacheStore.getState().entriesById,
+      [activity.id]: createEntry(activity),
+    };
+    if (Object.keys(entriesById).length > LIMITS.maxFavouritesPerMember) {
+      showError(new ApiError('favourite_limit', 'maxFavouritesPerMember is reached'));
+      return;
+    }
+    applyChange({ activityId: activity.id, isFavourite: true }, entriesById);
+  }
+
+  async function removeFavourite(activityId) {
+    await hydration;
+    const entriesById = omitEntry(cacheStore.getState().entriesById, activityId);
+    applyChange({ activityId, isFavourite: false }, entriesById);
+  }
+
+  /** Without a user the stores keep their owner, whose session may only have lapsed. */
+  async function handleUserChange() {
+    await hydration;
+    const { user } = session.store.getState();
+    if (!user) return;
+    setOwner(user.id);
+    sync.refreshList();
+  }
+
+  handleUserChange();
+  const cleanups = [
+    session.store.subscribe(({ user }, previousState) => {
+      if (user?.id !== previousState.user?.id) handleUserChange();
+    }),
+    session.onUserDataClear(() => hydration.then(() => setOwner(null))),
+    onlineManager.subscribe(sync.flushQueue),
+    focusManager.subscribe(sync.flushQueue),
+    sync.dispose,
+  ];
+
+  return {
+    cacheStore,
+    statusStore: sync.statusStore,
+    add: addFavourite,
+    remove: removeFavourite,
+    refreshList: () => hydration.then(sync.refreshList),
+    hasPendingChanges: () => queueStore.getState().changes.length > 0,
+    dispose: () => cleanups.forEach((cleanup) => cleanup()),
+  };
+}
