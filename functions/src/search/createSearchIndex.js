@@ -1,3 +1,4 @@
+import { coalesceLoads } from './coalesceLoads.js';
 import { createShardCache } from './createShardCache.js';
 import { loadShards } from './loadShards.js';
 import { readShardVersions } from './shardVersions.js';
@@ -18,7 +19,7 @@ function buildView(cachedEntries, nowMs) {
  * methods resolve to the same array until the data changes; callers must not modify it.
  */
 export function createSearchIndex({ db, clock }) {
-  const shardCache = createShardCache((shards) => loadShards({ db, clock }, shards));
+  const shardCache = createShardCache(coalesceLoads((shards) => loadShards({ db, clock }, shards)));
   let view = null;
 
   async function getView() {

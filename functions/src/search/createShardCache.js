@@ -1,9 +1,7 @@
 import { SHARDS } from './shardVersions.js';
 
 async function mergeLoads(loadsByShard) {
-  const entryLists = await Promise.all(
-    Array.from(loadsByShard, async ([shard, { promise }]) => (await promise).get(shard)),
-  );
+  const entryLists = await Promise.all(Array.from(loadsByShard.values(), ({ promise }) => promise));
   return entryLists.flat().sort((first, second) => first.startMs - second.startMs);
 }
 
@@ -17,19 +15,23 @@ export function createShardCache(loadShards) {
   const loadsByShard = new Map();
   let entriesPromise = null;
 
-  function evictLoad(rejectedPromise) {
-    for (const [shard, { promise }] of loadsByShard) {
-      if (promise === rejectedPromise) loadsByShard.delete(shard);
-    }
+  function cacheLoad(shard, load) {
+    loadsByShard.set(shard, load);
     entriesPromise = null;
+    // This only evicts the load. Its error reaches the callers through mergeLoads.
+    load.promise.catch(() => {
+      if (loadsByShard.get(shard) === load) loadsByShard.delete(shard);
+      entriesPromise = null;
+    });
   }
 
   function startLoad(shards, versions) {
-    const promise = loadShards(shards);
-    shards.forEach((shard) => loadsByShard.set(shard, { version: versions[shard], promise }));
-    entriesPromise = null;
-    // The error reaches the callers through mergeLoads.
-    promise.catch(() => evictLoad(promise));
+    const loadPromise = loadShards(shards);
+    for (const shard of shards) {
+      // Holding loadPromise itself would keep the replaced entries of other shards in memory.
+      const promise = loadPromise.then((entriesByShard) => entriesByShard.get(shard));
+      cacheLoad(shard, { version: versions[shard], promise });
+    }
   }
 
   /** Resolves to all entries by start; to the same array while `versions` has the same values. */

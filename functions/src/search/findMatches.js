@@ -1,4 +1,4 @@
-import { getDistanceKm, LIMITS } from '../domain/index.js';
+import { getDistanceKm, KM_PER_LATITUDE_DEGREE, LIMITS } from '../domain/index.js';
 import { createFilter } from './createFilter.js';
 
 const RADIUS_STEPS_KM = [5, 10, 25, 50, LIMITS.radiusKm.max];
@@ -6,12 +6,14 @@ const RADIUS_STEPS_KM = [5, 10, 25, 50, LIMITS.radiusKm.max];
 /** Returns `{ activity, startMs, distanceKm }` for each entry that matches, in entries' order. */
 export function findMatches(entries, query, now) {
   const origin = { lat: query.originLat, lng: query.originLng };
+  // A cheap bound that rejects most entries. The extra kilometre absorbs rounding errors.
+  const maxLatDifference = (query.radiusKm + 1) / KM_PER_LATITUDE_DEGREE;
   const matchesFilter = createFilter(query, now);
   const matches = [];
   for (const entry of entries) {
-    if (!matchesFilter(entry)) continue;
+    if (Math.abs(entry.lat - origin.lat) > maxLatDifference || !matchesFilter(entry)) continue;
     const { activity, startMs } = entry;
-    const distanceKm = getDistanceKm(origin, activity);
+    const distanceKm = getDistanceKm(origin, entry);
     if (distanceKm <= query.radiusKm) matches.push({ activity, startMs, distanceKm });
   }
   return matches;
