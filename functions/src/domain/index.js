@@ -3,6 +3,7 @@ export * from './clock.js';
 export * from './constants.js';
 export * from './dates.js';
 export * from './distance.js';
+export * from './formats.js';
 export * from './geocoder/index.js';
 export * from './limits.js';
 export * from './price.js';
