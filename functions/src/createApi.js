@@ -42,6 +42,7 @@ export function createJsonRoutes(context) {
  * @param {string} dependencies.apiBaseUrl Public URL of this API, without a trailing slash.
  * @param {{ googleClientId, googleClientSecret, googleTokenUrl, appRedirectUrl }} dependencies.oauthConfig
  * @param {{ name: string, email: string }} dependencies.operator Contact on the legal pages.
+ * @param {Record<string, string>} dependencies.storeUrls The app's listing, by store name.
  */
 export function createApi(dependencies) {
   const context = { ...dependencies, searchIndex: createSearchIndex(dependencies) };

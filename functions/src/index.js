@@ -11,6 +11,8 @@ import { OAUTH_REDIRECT_URL, systemClock } from './domain/index.js';
 const apiBaseUrl = defineString('API_BASE_URL');
 const operatorName = defineString('OPERATOR_NAME');
 const operatorEmail = defineString('OPERATOR_EMAIL');
+const appStoreUrl = defineString('APP_STORE_URL', { default: '' });
+const playStoreUrl = defineString('PLAY_STORE_URL', { default: '' });
 const googleClientId = defineString('GOOGLE_CLIENT_ID');
 const googleClientSecret = defineSecret('GOOGLE_CLIENT_SECRET');
 
@@ -25,6 +27,7 @@ onInit(() => {
     clock: systemClock,
     apiBaseUrl: apiBaseUrl.value().replace(/\/$/, ''),
     operator: { name: operatorName.value(), email: operatorEmail.value() },
+    storeUrls: { 'App Store': appStoreUrl.value(), 'Google Play': playStoreUrl.value() },
     oauthConfig: {
       googleClientId: googleClientId.value(),
       googleClientSecret: googleClientSecret.value(),

@@ -18,6 +18,10 @@ import { createMember, createOrganiser } from './userFactories.js';
 
 const DEFAULT_CONFIG = {
   operator: { name: 'Associació Exemple', email: 'hola@example.cat' },
+  storeUrls: {
+    'App Store': 'https://example.com/ios',
+    'Google Play': 'https://example.com/android',
+  },
   oauthConfig: {
     googleClientId: 'test-client-id',
     googleClientSecret: 'test-client-secret',
