@@ -1,0 +1,10 @@
+// A browser has no system text size, so the preview scales the theme's type instead. This module
+// must load before any component creates its styles.
+import { typography } from '@cercavila/app/common/theme.js';
+
+const fontScale = globalThis.previewOptions?.fontScale ?? 1;
+
+for (const textStyle of Object.values(typography)) {
+  textStyle.fontSize *= fontScale;
+  textStyle.lineHeight *= fontScale;
+}
