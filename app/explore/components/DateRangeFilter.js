@@ -1,0 +1,63 @@
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import useFormatContext from '../../activity/hooks/useFormatContext.js';
+import IconButton from '../../common/components/IconButton.js';
+import ListRow from '../../common/components/ListRow.js';
+import Section from '../../common/components/Section.js';
+import { colors, radii, spacing } from '../../common/theme.js';
+import { formatDateRange } from '../utils/dateRange.js';
+import RangeCalendar from './RangeCalendar.js';
+
+/** Shows the range, or else the dateShortcut that applies, and expands to a calendar. */
+export default function DateRangeFilter({ control, dateShortcut, onCalendarShown }) {
+  const formatContext = useFormatContext();
+  const { t } = formatContext;
+  const { value: dateRange, onChange } = useController({ control, name: 'dateRange' }).field;
+  const [isExpanded, setIsExpanded] = useState(false);
+  const shortcutName = t(
+    dateShortcut === 'any' ? 'explore.filters.anyDate' : `explore.shortcuts.${dateShortcut}`,
+  );
+
+  return (
+    <Section
+      title={t('explore.filters.dates')}
+      onLayout={({ nativeEvent }) => isExpanded && onCalendarShown(nativeEvent.layout)}
+    >
+      <View style={styles.summary}>
+        <View style={styles.toggle}>
+          <ListRow
+            aria-expanded={isExpanded}
+            icon="calendar-outline"
+            label={dateRange ? formatDateRange(dateRange, formatContext) : shortcutName}
+            detail={t(isExpanded ? 'explore.calendar.hint' : 'explore.filters.chooseDates')}
+            trailingIcon={isExpanded ? 'chevron-up' : 'chevron-down'}
+            onPress={() => setIsExpanded(!isExpanded)}
+          />
+        </View>
+        {dateRange && (
+          <IconButton
+            icon="close-circle"
+            color={colors.muted}
+            label={t('explore.filters.clearDates')}
+            style={styles.clearButton}
+            onPress={() => onChange(null)}
+          />
+        )}
+      </View>
+      {isExpanded && <RangeCalendar dateRange={dateRange} onChange={onChange} />}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radii.control,
+    backgroundColor: colors.surfaceRaised,
+  },
+  toggle: { flex: 1 },
+  clearButton: { marginRight: spacing.xs },
+});

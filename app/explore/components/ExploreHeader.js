@@ -1,0 +1,87 @@
+import { selectionAsync } from 'expo-haptics';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import Chip from '../../common/components/Chip.js';
+import IconButton from '../../common/components/IconButton.js';
+import useServices from '../../common/hooks/useServices.js';
+import { colors, spacing } from '../../common/theme.js';
+import { countActiveFilters } from '../utils/searchQuery.js';
+import DateChips from './DateChips.js';
+import DebouncedSearchField from './DebouncedSearchField.js';
+import FiltersButton from './FiltersButton.js';
+import OriginChip from './OriginChip.js';
+
+// Below this width, at a font scale of 1, Free only leaves too little of its row to the search box.
+const MIN_SHARED_ROW_WIDTH = 330;
+
+export default function ExploreHeader({ query, isMapShown, onToggleMap, onOpenFilters }) {
+  const { t } = useTranslation();
+  const { updateQuery } = useServices().search;
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_SHARED_ROW_WIDTH;
+  const handleTextCommit = useCallback((searchText) => updateQuery({ searchText }), [updateQuery]);
+
+  function handleChipChange(fields) {
+    selectionAsync();
+    updateQuery(fields);
+  }
+
+  const freeOnlyChip = (
+    <Chip
+      icon={query.freeOnly ? 'checkmark' : 'pricetag'}
+      iconColor={colors.successText}
+      label={t('explore.freeOnly')}
+      isSelected={query.freeOnly}
+      onPress={() => handleChipChange({ freeOnly: !query.freeOnly })}
+    />
+  );
+
+  return (
+    <View style={styles.header}>
+      <View style={styles.row}>
+        <OriginChip />
+        <IconButton
+          isFilled
+          icon={isMapShown ? 'list' : 'map-outline'}
+          label={t(isMapShown ? 'explore.showList' : 'explore.showMap')}
+          onPress={onToggleMap}
+        />
+        <FiltersButton activeCount={countActiveFilters(query)} onPress={onOpenFilters} />
+      </View>
+      <View style={[styles.row, styles.searchRow]}>
+        <DebouncedSearchField
+          label={t('explore.search')}
+          value={query.searchText}
+          style={styles.searchField}
+          onCommit={handleTextCommit}
+        />
+        {!isNarrow && freeOnlyChip}
+      </View>
+      <ScrollView
+        horizontal
+        alwaysBounceHorizontal={false}
+        contentContainerStyle={[styles.row, styles.chipRow]}
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+      >
+        <DateChips query={query} onChange={handleChipChange} />
+        {isNarrow && freeOnlyChip}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingTop: spacing.sm, paddingBottom: spacing.xs },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+  },
+  searchRow: { paddingTop: spacing.sm, paddingBottom: spacing.xs },
+  searchField: { flex: 1 },
+  chipRow: { flexGrow: 1 },
+});

@@ -1,0 +1,48 @@
+import { getMadridDay } from '@cercavila/functions/domain';
+
+const MAX_UNCOLLAPSED_ONGOING_COUNT = 3;
+
+function buildActivityRow(sectionName, activity) {
+  return { type: 'activity', key: `${sectionName}-${activity.id}`, activity };
+}
+
+function buildNextPageRows(sectionName, { hasNextPage }) {
+  return hasNextPage ? [{ type: 'nextPage', key: `${sectionName}-nextPage`, sectionName }] : [];
+}
+
+function buildOngoingRows({ ongoing, scheduled }, isExpanded) {
+  if (ongoing.items.length === 0) return [];
+  const { totalCount } = ongoing;
+  const isCollapsible = totalCount > MAX_UNCOLLAPSED_ONGOING_COUNT && scheduled.items.length > 0;
+  const heading = { type: 'ongoingHeading', key: 'ongoing', totalCount, isCollapsible, isExpanded };
+  if (isCollapsible && !isExpanded) return [heading];
+  return [
+    heading,
+    ...ongoing.items.map((activity) => buildActivityRow('ongoing', activity)),
+    ...buildNextPageRows('ongoing', ongoing),
+  ];
+}
+
+function buildScheduledRows(scheduled, firstDay) {
+  const rows = [];
+  let previousDay = null;
+  for (const activity of scheduled.items) {
+    const startDay = getMadridDay(activity.startAt);
+    const day = startDay > firstDay ? startDay : firstDay;
+    if (day !== previousDay) rows.push({ type: 'dayHeading', key: day, day });
+    rows.push(buildActivityRow('scheduled', activity));
+    previousDay = day;
+  }
+  return [...rows, ...buildNextPageRows('scheduled', scheduled)];
+}
+
+/**
+ * Returns the list's rows: the Ongoing section, then the other activities under the later of their
+ * start day and firstDay, the first searched day.
+ */
+export function buildRows(results, { firstDay, isOngoingExpanded }) {
+  return [
+    ...buildOngoingRows(results, isOngoingExpanded),
+    ...buildScheduledRows(results.scheduled, firstDay),
+  ];
+}

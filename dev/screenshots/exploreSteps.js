@@ -1,0 +1,31 @@
+export const SEARCH_URL_PATTERN = '**/searchActivities';
+
+export function waitForCards({ page, t }) {
+  return page
+    .getByLabel(t('explore.results'))
+    .getByRole('button', { name: /\d\skm, / })
+    .first()
+    .waitFor();
+}
+
+export function pressButton({ page, t }, labelKey) {
+  return page
+    .getByRole('button', { name: t(labelKey) })
+    .last()
+    .click();
+}
+
+export function selectShortcut({ page, t }, dateShortcut) {
+  const name = t(`explore.shortcuts.${dateShortcut}`);
+  return page.getByRole('radio', { name, exact: true }).click();
+}
+
+export function toggleCheckbox({ page, t }, labelKey) {
+  return page.getByRole('checkbox', { name: t(labelKey) }).click();
+}
+
+export async function scrollDown({ page }, deltaY) {
+  const { width, height } = page.viewportSize();
+  await page.mouse.move(width / 2, height / 2);
+  await page.mouse.wheel(0, deltaY);
+}

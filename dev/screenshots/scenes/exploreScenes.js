@@ -1,0 +1,109 @@
+import { findTown } from '@cercavila/functions/domain';
+
+import {
+  pressButton,
+  scrollDown,
+  SEARCH_URL_PATTERN,
+  selectShortcut,
+  toggleCheckbox,
+  waitForCards,
+} from '../exploreSteps.js';
+
+export async function captureExploreList(scene) {
+  const { page, openApp, capture, t } = scene;
+  await openApp();
+  await waitForCards(scene);
+  await capture('explore');
+
+  await selectShortcut(scene, 'weekend');
+  await toggleCheckbox(scene, 'explore.freeOnly');
+  await waitForCards(scene);
+  await capture('explore-weekend-free');
+
+  await page.getByRole('searchbox').fill('xilòfon');
+  await page.getByText(t('explore.empty.title')).waitFor();
+  await capture('explore-empty');
+
+  await pressButton(scene, 'explore.empty.reset');
+  await pressButton(scene, 'explore.showMap');
+  await capture('explore-map');
+}
+
+export async function captureExploreWithoutLocation(scene) {
+  await scene.openApp({ locationOptions: { isGranted: false } });
+  await waitForCards(scene);
+  await scene.capture('explore-location-denied');
+
+  await pressButton(scene, 'explore.pickPlace');
+  await scene.capture('explore-map-picker');
+}
+
+export async function captureExploreFilters(scene) {
+  const { page, openApp, capture, t } = scene;
+  await openApp();
+  await pressButton(scene, 'explore.filters.title');
+  await toggleCheckbox(scene, 'common.categories.music');
+  await toggleCheckbox(scene, 'common.categories.culture');
+  await capture('explore-filters');
+
+  await pressButton(scene, 'explore.filters.chooseDates');
+  await pressButton(scene, 'explore.calendar.nextMonth');
+  await page.getByRole('button').getByText('3', { exact: true }).click();
+  await page.getByRole('button').getByText('18', { exact: true }).click();
+  await capture('explore-filters-calendar');
+
+  const priceInput = page.getByRole('textbox', { name: t('explore.filters.maxPrice') });
+  await priceInput.fill('8,5,0');
+  await pressButton(scene, 'explore.filters.apply');
+  await scrollDown(scene, 2000);
+  await capture('explore-filters-price-error');
+
+  await priceInput.fill('18,50');
+  await pressButton(scene, 'explore.filters.apply');
+  await priceInput.waitFor({ state: 'detached' });
+  await capture('explore-filtered');
+}
+
+export async function captureExploreFaults(scene) {
+  const { page, openApp, capture, t } = scene;
+  const pendingRoutes = [];
+  await page.route(SEARCH_URL_PATTERN, (route) => pendingRoutes.push(route));
+  await openApp();
+  await page.getByText(t('common.myLocation')).waitFor();
+  await capture('explore-loading');
+
+  await Promise.all(pendingRoutes.splice(0).map((route) => route.abort()));
+  await page.getByText(t('common.loadFailed')).waitFor();
+  await capture('explore-error');
+
+  await page.unroute(SEARCH_URL_PATTERN);
+  await pressButton(scene, 'common.retry');
+  await waitForCards(scene);
+  await page.route(SEARCH_URL_PATTERN, (route) => pendingRoutes.push(route));
+  await page.reload();
+  await waitForCards(scene);
+  await capture('explore-cached');
+
+  await Promise.all(pendingRoutes.splice(0).map((route) => route.abort()));
+  await page.getByText(t('errors.network')).waitFor();
+  await capture('explore-refresh-error');
+
+  await page.unroute(SEARCH_URL_PATTERN);
+  await page.context().setOffline(true);
+  await capture('explore-offline');
+
+  await selectShortcut(scene, 'today');
+  await capture('explore-offline-changed-query');
+}
+
+/** A city, a town and a rural area. Most telling with a real agenda, given by --agenda. */
+export async function captureExploreTowns(scene) {
+  const { page, openApp, capture } = scene;
+  for (const townName of ['Barcelona', 'Girona', 'Tremp']) {
+    const { lat, lng } = findTown(townName);
+    await openApp({ locationOptions: { coordinates: { lat, lng } } });
+    await selectShortcut(scene, 'weekend');
+    await page.getByRole('progressbar').first().waitFor({ state: 'detached' });
+    await capture(`explore-${townName.toLowerCase()}`);
+  }
+}
