@@ -21,9 +21,10 @@ import PriceText from './PriceText.js';
  * @param {object} props
  * @param {string} [props.rangeStartDay] The first searched day. See formatSchedule.
  * @param {Function} [props.onPress] Receives the activity, and replaces opening its detail.
+ * @param {Function} [props.onRemoveFavourite] Replaces what pressing a filled heart does.
  * Other props, such as accessibilityActions, go to the row's button.
  */
-function ActivityCard({ activity, rangeStartDay, onPress, ...touchableProps }) {
+function ActivityCard({ activity, rangeStartDay, onPress, onRemoveFavourite, ...touchableProps }) {
   const context = useFormatContext();
   const openActivity = useOpenActivity();
 
@@ -59,7 +60,11 @@ function ActivityCard({ activity, rangeStartDay, onPress, ...touchableProps }) {
           </View>
         </View>
       </Touchable>
-      <FavouriteIconButton activity={activity} style={cardStyles.cornerButton} />
+      <FavouriteIconButton
+        activity={activity}
+        style={cardStyles.cornerButton}
+        onRemove={onRemoveFavourite}
+      />
     </Card>
   );
 }

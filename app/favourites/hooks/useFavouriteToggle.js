@@ -10,8 +10,9 @@ import useServices from '../../common/hooks/useServices.js';
 /**
  * Returns `{ isFavourite, accessibleName, toggleFavourite }`. A change to another activity does not
  * render the caller. A visitor's toggleFavourite goes through sign-in.
+ * @param {Function} [onRemove] Replaces favourites.remove.
  */
-export default function useFavouriteToggle(activity) {
+export default function useFavouriteToggle(activity, onRemove) {
   const { t, i18n } = useTranslation();
   const { favourites } = useServices();
   const runMemberAction = useMemberAction();
@@ -23,7 +24,7 @@ export default function useFavouriteToggle(activity) {
 
   function toggleFavourite() {
     impactAsync(ImpactFeedbackStyle.Light);
-    if (isFavourite) favourites.remove(activity.id);
+    if (isFavourite) (onRemove ?? favourites.remove)(activity.id);
     else runMemberAction({ type: 'addFavourite', activity });
   }
 

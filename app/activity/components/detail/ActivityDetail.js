@@ -1,0 +1,70 @@
+import { getDisplayStatus, getLocalisedText } from '@cercavila/functions/domain';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import AppText from '../../../common/components/AppText.js';
+import useServices from '../../../common/hooks/useServices.js';
+import { colors, spacing } from '../../../common/theme.js';
+import useActivityActions from '../../hooks/useActivityActions.js';
+import OverlayButton from '../OverlayButton.js';
+import DetailButtons from './DetailButtons.js';
+import DetailDescription from './DetailDescription.js';
+import DetailFacts from './DetailFacts.js';
+import DetailFooter from './DetailFooter.js';
+import DetailHeading from './DetailHeading.js';
+import DetailLocation from './DetailLocation.js';
+import DetailModeration from './DetailModeration.js';
+import DetailNotice from './DetailNotice.js';
+import DetailPicture from './DetailPicture.js';
+import DetailScrollView from './DetailScrollView.js';
+
+export default function ActivityDetail({ activity, refreshError, onRetry }) {
+  const { t, i18n } = useTranslation();
+  const { clock } = useServices();
+  const actions = useActivityActions(activity);
+  const { title, description } = getLocalisedText(activity, i18n.language);
+  const displayStatus = getDisplayStatus(activity, clock.now());
+
+  const shareButton = activity.status === 'published' && (
+    <OverlayButton
+      icon="share-outline"
+      label={t('activity.detail.share')}
+      onPress={actions.shareActivity}
+    />
+  );
+
+  return (
+    <View style={styles.screen}>
+      <DetailScrollView headerAction={shareButton}>
+        <DetailPicture activity={activity} title={title} />
+        <View style={styles.body}>
+          <DetailHeading title={title} category={activity.category} setting={activity.setting} />
+          <DetailNotice
+            displayStatus={displayStatus}
+            refreshError={refreshError}
+            onRetry={onRetry}
+          />
+          <DetailFacts activity={activity} />
+          <DetailButtons
+            onAddToCalendar={displayStatus === 'published' ? actions.addToCalendar : null}
+            onOpenOriginalPage={activity.sourceUrl ? actions.openOriginalPage : null}
+          />
+          <DetailDescription description={description} />
+          <DetailLocation activity={activity} onOpenMapsApp={actions.openMapsApp} />
+          <DetailModeration activity={activity} title={title} />
+          {activity.attribution && (
+            <AppText variant="small" color={colors.muted}>
+              {t('activity.detail.source', { attribution: activity.attribution })}
+            </AppText>
+          )}
+        </View>
+      </DetailScrollView>
+      <DetailFooter activity={activity} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.background },
+  body: { gap: spacing.xl, paddingHorizontal: spacing.lg, paddingVertical: spacing.xl },
+});

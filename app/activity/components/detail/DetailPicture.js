@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import { Image } from 'expo-image';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { fitContainer } from 'react-native-zoom-toolkit';
+
+import Touchable from '../../../common/components/Touchable.js';
+import { colors, radii, spacing } from '../../../common/theme.js';
+import CategoryArtwork from '../CategoryArtwork.js';
+import { OVERLAY_HEADER_HEIGHT } from '../OverlayHeader.js';
+
+const MAX_PHOTO_HEIGHT_RATIO = 0.4;
+const ARTWORK_HEIGHT_RATIO = 0.54;
+
+/** The top of the detail: the whole photo over a blur of itself, or the category's artwork. */
+export default function DetailPicture({ activity, title }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const [failedUrl, setFailedUrl] = useState(null);
+  const { photo } = activity;
+
+  if (!photo || photo.url === failedUrl) {
+    return (
+      <View style={{ height: insets.top + width * ARTWORK_HEIGHT_RATIO }}>
+        <CategoryArtwork isWide activityId={activity.id} category={activity.category} />
+      </View>
+    );
+  }
+
+  const size = fitContainer(photo.width / photo.height, {
+    width: width - 2 * spacing.lg,
+    height: height * MAX_PHOTO_HEIGHT_RATIO,
+  });
+  return (
+    <View style={[styles.frame, { paddingTop: insets.top + OVERLAY_HEADER_HEIGHT }]}>
+      <Image source={photo.thumbnailUrl} blurRadius={40} style={styles.backdrop} />
+      <Touchable
+        aria-label={t('activity.detail.openPhoto')}
+        onPress={() => navigation.navigate('PhotoViewer', { photo, title })}
+      >
+        <Image
+          source={photo.url}
+          cachePolicy="memory-disk"
+          transition={150}
+          style={[styles.photo, size]}
+          onError={() => setFailedUrl(photo.url)}
+        />
+      </Touchable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { alignItems: 'center', overflow: 'hidden', paddingBottom: spacing.lg },
+  backdrop: { position: 'absolute', inset: -spacing.xxl, opacity: 0.5 },
+  photo: { borderRadius: radii.control, backgroundColor: colors.scrim },
+});

@@ -1,0 +1,75 @@
+import { memo, useLayoutEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import ActivityCard from '../../activity/components/ActivityCard.js';
+import AppText from '../../common/components/AppText.js';
+import Icon from '../../common/components/Icon.js';
+import useServices from '../../common/hooks/useServices.js';
+import { colors, radii, spacing } from '../../common/theme.js';
+import { showToast } from '../../common/utils/showToast.js';
+import WithdrawnCard from './WithdrawnCard.js';
+
+const SWIPE_THRESHOLD = 110;
+
+/** A card that a swipe, its heart or a screen-reader action removes, with Undo. */
+function FavouriteRow({ entry: { id, activity, isWithdrawn } }) {
+  const { t } = useTranslation();
+  const { favourites } = useServices();
+  const swipeableRef = useRef(null);
+  const CardComponent = isWithdrawn ? WithdrawnCard : ActivityCard;
+
+  // FlashList reuses a swiped row for another entry.
+  useLayoutEffect(() => {
+    swipeableRef.current.reset();
+  }, [id]);
+
+  function handleRemove() {
+    favourites.remove(id);
+    const undoAction = { label: t('common.undo'), onPress: () => favourites.add(activity) };
+    // The server refuses to add an activity that is not published.
+    showToast(t('favourites.removed'), { tone: 'info', action: isWithdrawn ? null : undoAction });
+  }
+
+  const renderRemoveAction = () => (
+    <View aria-hidden style={styles.removeAction}>
+      <Icon name="heart-dislike" size={22} />
+      <AppText variant="label">{t('favourites.remove')}</AppText>
+    </View>
+  );
+
+  return (
+    <Swipeable
+      ref={swipeableRef}
+      containerStyle={styles.row}
+      overshootRight={false}
+      rightThreshold={SWIPE_THRESHOLD}
+      renderRightActions={renderRemoveAction}
+      onSwipeableOpen={handleRemove}
+    >
+      <CardComponent
+        activity={activity}
+        accessibilityActions={[{ name: 'remove', label: t('favourites.remove') }]}
+        onAccessibilityAction={handleRemove}
+        onRemoveFavourite={handleRemove}
+      />
+    </Swipeable>
+  );
+}
+
+export default memo(FavouriteRow);
+
+const styles = StyleSheet.create({
+  row: { marginBottom: spacing.sm, borderRadius: radii.card },
+  removeAction: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.sm,
+    paddingRight: spacing.xl,
+    borderRadius: radii.card,
+    backgroundColor: colors.dangerFill,
+  },
+});
