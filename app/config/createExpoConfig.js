@@ -8,7 +8,6 @@ const APPLICATION_ID = 'cat.cercavila.app';
 
 // Libraries and the template declare these, and the app uses none of them.
 const BLOCKED_ANDROID_PERMISSIONS = [
-  'ACCESS_FINE_LOCATION',
   'READ_CALENDAR',
   'RECORD_AUDIO',
   'SYSTEM_ALERT_WINDOW',

@@ -1,4 +1,7 @@
-/** The texts of iOS's permission dialogs, by language and Info.plist key. */
+/**
+ * The texts of iOS's permission dialogs, by language and Info.plist key. The app never asks for
+ * motion data, but expo-location links CoreMotion and the App Store refuses it without that key.
+ */
 export const PERMISSION_TEXTS = {
   ca: {
     NSLocationWhenInUseUsageDescription:
@@ -9,6 +12,7 @@ export const PERMISSION_TEXTS = {
       'Cercavila fa servir la càmera perquè facis una foto per a la teva activitat.',
     NSCalendarsUsageDescription:
       'Cercavila obre el calendari perquè hi afegeixis l’activitat que has triat.',
+    NSMotionUsageDescription: 'Cercavila no llegeix les teves dades de moviment.',
   },
   es: {
     NSLocationWhenInUseUsageDescription:
@@ -18,6 +22,7 @@ export const PERMISSION_TEXTS = {
     NSCameraUsageDescription: 'Cercavila usa la cámara para que hagas una foto para tu actividad.',
     NSCalendarsUsageDescription:
       'Cercavila abre el calendario para que añadas la actividad que has elegido.',
+    NSMotionUsageDescription: 'Cercavila no lee tus datos de movimiento.',
   },
   en: {
     NSLocationWhenInUseUsageDescription:
@@ -28,5 +33,6 @@ export const PERMISSION_TEXTS = {
       'Cercavila uses the camera so that you can take a photo for your activity.',
     NSCalendarsUsageDescription:
       'Cercavila opens your calendar so that you can add the activity you chose.',
+    NSMotionUsageDescription: 'Cercavila does not read your motion data.',
   },
 };
