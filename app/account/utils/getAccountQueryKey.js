@@ -1,0 +1,3 @@
+export function getAccountQueryKey(userId) {
+  return ['member', userId, 'account'];
+}

@@ -1,0 +1,22 @@
+/**
+ * While it restores the stored user, Firebase erases that user after any failure other than a
+ * network error, and it has no option to change this. Until the returned function is called, a
+ * 429 or 5xx response of the Auth service therefore rejects as a network error does.
+ */
+export function guardUserRestoration({ config: { apiHost, tokenApiHost } }) {
+  const originalFetch = globalThis.fetch;
+
+  async function guardedFetch(url, options) {
+    const response = await originalFetch(url, options);
+    const isAuthRequest = [apiHost, tokenApiHost].some((host) => String(url).includes(host));
+    if (isAuthRequest && (response.status === 429 || response.status >= 500)) {
+      throw new TypeError(`The Auth service returned status ${response.status}`);
+    }
+    return response;
+  }
+
+  globalThis.fetch = guardedFetch;
+  return () => {
+    if (globalThis.fetch === guardedFetch) globalThis.fetch = originalFetch;
+  };
+}
