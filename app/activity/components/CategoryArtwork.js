@@ -1,7 +1,24 @@
-import { View } from 'react-native';
+import { memo } from 'react';
+import Svg, { Path } from 'react-native-svg';
 
-import { categoryThemes } from '../../common/theme.js';
+import { composeArtwork } from '../artwork/composeArtwork.js';
 
-export default function CategoryArtwork({ category }) {
-  return <View style={{ flex: 1, backgroundColor: categoryThemes[category ?? 'other'].shade }} />;
+/** Fills its parent with the illustration of an activity. `category` is null in some drafts. */
+function CategoryArtwork({ activityId, category, isWide = false }) {
+  const { viewBox, paths } = composeArtwork({ activityId, category: category ?? 'other', isWide });
+  return (
+    <Svg
+      aria-hidden
+      width="100%"
+      height="100%"
+      viewBox={viewBox}
+      preserveAspectRatio="xMidYMax slice"
+    >
+      {paths.map((pathProps, index) => (
+        <Path key={index} strokeLinecap="round" strokeLinejoin="round" {...pathProps} />
+      ))}
+    </Svg>
+  );
 }
+
+export default memo(CategoryArtwork);
