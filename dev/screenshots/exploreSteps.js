@@ -8,11 +8,9 @@ export function waitForCards({ page, t }) {
     .waitFor();
 }
 
-export function pressButton({ page, t }, labelKey) {
-  return page
-    .getByRole('button', { name: t(labelKey) })
-    .last()
-    .click();
+/** The button's label ends with the count of matches. */
+export function applyFilters({ page, t }) {
+  return page.getByRole('button', { name: t('explore.filters.apply') }).click();
 }
 
 export function selectShortcut({ page, t }, dateShortcut) {

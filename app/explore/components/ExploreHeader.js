@@ -34,6 +34,7 @@ export default function ExploreHeader({ query, isMapShown, onToggleMap, onOpenFi
       iconColor={colors.successText}
       label={t('explore.freeOnly')}
       isSelected={query.freeOnly}
+      style={!isNarrow && styles.fullHeightChip}
       onPress={() => handleChipChange({ freeOnly: !query.freeOnly })}
     />
   );
@@ -83,5 +84,6 @@ const styles = StyleSheet.create({
   },
   searchRow: { paddingTop: spacing.sm, paddingBottom: spacing.xs },
   searchField: { flex: 1 },
+  fullHeightChip: { alignSelf: 'stretch', flexDirection: 'row', paddingVertical: 0 },
   chipRow: { flexGrow: 1 },
 });

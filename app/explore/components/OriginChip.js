@@ -8,14 +8,14 @@ import Touchable from '../../common/components/Touchable.js';
 import useServices from '../../common/hooks/useServices.js';
 import { colors, MIN_TOUCH_SIZE, spacing } from '../../common/theme.js';
 import useOpenMapPicker from '../hooks/useOpenMapPicker.js';
-import { getOriginPlaceName } from '../utils/origin.js';
+import { getOriginPlaceName, isLocationFailure } from '../utils/origin.js';
 
 /** Names the search origin, as the screen's title, and opens the map picker. */
 export default function OriginChip() {
   const { t } = useTranslation();
   const openMapPicker = useOpenMapPicker();
   const { origin, locationStatus } = useStore(useServices().search.originStore);
-  const isAtDevice = origin.source === 'device' && locationStatus !== 'unavailable';
+  const isAtDevice = origin.source === 'device' && !isLocationFailure(locationStatus);
   const name = isAtDevice ? t('common.myLocation') : getOriginPlaceName(origin, t);
 
   return (

@@ -6,32 +6,38 @@ import { formatDay } from '../../activity/utils/formatDates.js';
 import ListHeading from '../../common/components/ListHeading.js';
 import { spacing } from '../../common/theme.js';
 import NextPageRow from './NextPageRow.js';
+import OngoingToggle from './OngoingToggle.js';
 
 /** Renders one row of buildRows. */
 export default function ResultRow({ row, sections, firstDay, onToggleOngoing }) {
   const formatContext = useFormatContext();
+  const getOngoingTitle = () => formatContext.t('explore.ongoing', { totalCount: row.totalCount });
 
-  if (row.type === 'dayHeading') return <ListHeading title={formatDay(row.day, formatContext)} />;
-  if (row.type === 'ongoingHeading') {
-    return (
-      <ListHeading
-        title={formatContext.t('explore.ongoing', { totalCount: row.totalCount })}
-        isExpanded={row.isExpanded}
-        onToggle={row.isCollapsible ? onToggleOngoing : undefined}
-      />
-    );
+  switch (row.type) {
+    case 'dayHeading':
+      return <ListHeading title={formatDay(row.day, formatContext)} />;
+    case 'ongoingHeading':
+      return <ListHeading title={getOngoingTitle()} />;
+    case 'ongoingToggle':
+      return (
+        <OngoingToggle
+          title={getOngoingTitle()}
+          previewActivities={row.previewActivities}
+          isExpanded={row.isExpanded}
+          onToggle={onToggleOngoing}
+        />
+      );
+    case 'nextPage':
+      return <NextPageRow section={sections[row.sectionName]} />;
+    default:
+      return (
+        <View style={styles.cardRow}>
+          <ActivityCard activity={row.activity} rangeStartDay={firstDay} />
+        </View>
+      );
   }
-  return (
-    <View style={styles.row}>
-      {row.type === 'activity' ? (
-        <ActivityCard activity={row.activity} rangeStartDay={firstDay} />
-      ) : (
-        <NextPageRow section={sections[row.sectionName]} />
-      )}
-    </View>
-  );
 }
 
 const styles = StyleSheet.create({
-  row: { paddingBottom: spacing.sm },
+  cardRow: { paddingBottom: spacing.sm },
 });

@@ -24,7 +24,7 @@ export default function ResultsList({ searchResults, firstDay }) {
   }
 
   const scrollProps = {
-    'aria-label': t('explore.results'),
+    accessibilityLabel: t('explore.results'),
     indicatorStyle: 'white',
     keyboardDismissMode: 'on-drag',
     keyboardShouldPersistTaps: 'handled',

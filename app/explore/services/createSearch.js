@@ -30,7 +30,6 @@ export function createSearch({ storage, location }) {
     const { query, origin } = cacheStore.getState().cachedResults;
     queryStore.setState(query);
     originStore.setState({ origin });
-    return originActions.refreshOrigin({ mayRequestPermission: false });
   }
 
   return {

@@ -1,6 +1,7 @@
 import { getMadridDay } from '@cercavila/functions/domain';
 
 const MAX_UNCOLLAPSED_ONGOING_COUNT = 3;
+const MAX_PREVIEW_COUNT = 3;
 
 function buildActivityRow(sectionName, activity) {
   return { type: 'activity', key: `${sectionName}-${activity.id}`, activity };
@@ -10,15 +11,23 @@ function buildNextPageRows(sectionName, { hasNextPage }) {
   return hasNextPage ? [{ type: 'nextPage', key: `${sectionName}-nextPage`, sectionName }] : [];
 }
 
+/** Returns activities of different categories, whose thumbnails therefore differ. */
+function selectPreviewActivities(activities) {
+  const activitiesByCategory = new Map(activities.map((activity) => [activity.category, activity]));
+  return [...activitiesByCategory.values()].slice(0, MAX_PREVIEW_COUNT);
+}
+
 function buildOngoingRows({ ongoing, scheduled }, isExpanded) {
-  if (ongoing.items.length === 0) return [];
-  const { totalCount } = ongoing;
+  const { items, totalCount } = ongoing;
+  if (items.length === 0) return [];
   const isCollapsible = totalCount > MAX_UNCOLLAPSED_ONGOING_COUNT && scheduled.items.length > 0;
-  const heading = { type: 'ongoingHeading', key: 'ongoing', totalCount, isCollapsible, isExpanded };
+  const type = isCollapsible ? 'ongoingToggle' : 'ongoingHeading';
+  const previewActivities = selectPreviewActivities(items);
+  const heading = { type, key: type, totalCount, isExpanded, previewActivities };
   if (isCollapsible && !isExpanded) return [heading];
   return [
     heading,
-    ...ongoing.items.map((activity) => buildActivityRow('ongoing', activity)),
+    ...items.map((activity) => buildActivityRow('ongoing', activity)),
     ...buildNextPageRows('ongoing', ongoing),
   ];
 }

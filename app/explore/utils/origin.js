@@ -20,3 +20,7 @@ export function getOriginPlaceName(origin, t) {
   if (origin.source === 'picked') return origin.label;
   return origin.source === 'device' ? findNearestPlace(origin).town : t('explore.origin.centre');
 }
+
+export function isLocationFailure(locationStatus) {
+  return ['denied', 'outsideRegion', 'unavailable'].includes(locationStatus);
+}

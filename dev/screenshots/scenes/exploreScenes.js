@@ -1,19 +1,23 @@
 import { findTown } from '@cercavila/functions/domain';
 
 import {
-  pressButton,
+  applyFilters,
   scrollDown,
   SEARCH_URL_PATTERN,
   selectShortcut,
   toggleCheckbox,
   waitForCards,
 } from '../exploreSteps.js';
+import { pressButton } from '../userSteps.js';
 
 export async function captureExploreList(scene) {
   const { page, openApp, capture, t } = scene;
   await openApp();
   await waitForCards(scene);
   await capture('explore');
+
+  await scrollDown(scene, 700);
+  await capture('explore-scrolled');
 
   await selectShortcut(scene, 'weekend');
   await toggleCheckbox(scene, 'explore.freeOnly');
@@ -54,12 +58,12 @@ export async function captureExploreFilters(scene) {
 
   const priceInput = page.getByRole('textbox', { name: t('explore.filters.maxPrice') });
   await priceInput.fill('8,5,0');
-  await pressButton(scene, 'explore.filters.apply');
+  await applyFilters(scene);
   await scrollDown(scene, 2000);
   await capture('explore-filters-price-error');
 
   await priceInput.fill('18,50');
-  await pressButton(scene, 'explore.filters.apply');
+  await applyFilters(scene);
   await priceInput.waitFor({ state: 'detached' });
   await capture('explore-filtered');
 }
