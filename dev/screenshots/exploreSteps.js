@@ -27,3 +27,13 @@ export async function scrollDown({ page }, deltaY) {
   await page.mouse.move(width / 2, height / 2);
   await page.mouse.wheel(0, deltaY);
 }
+
+/** To reach a control, Playwright also scrolls the sheet's clipping container, as no phone does. */
+export async function captureSheet({ page, capture }, name) {
+  await page.locator('div').evaluateAll((elements) => {
+    for (const element of elements) {
+      if (getComputedStyle(element).overflowY === 'hidden') element.scrollTop = 0;
+    }
+  });
+  await capture(name);
+}

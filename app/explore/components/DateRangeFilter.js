@@ -3,10 +3,9 @@ import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import useFormatContext from '../../activity/hooks/useFormatContext.js';
-import IconButton from '../../common/components/IconButton.js';
 import ListRow from '../../common/components/ListRow.js';
 import Section from '../../common/components/Section.js';
-import { colors, radii, spacing } from '../../common/theme.js';
+import { colors, radii } from '../../common/theme.js';
 import { formatDateRange } from '../utils/dateRange.js';
 import RangeCalendar from './RangeCalendar.js';
 
@@ -25,26 +24,15 @@ export default function DateRangeFilter({ control, dateShortcut, onCalendarShown
       title={t('explore.filters.dates')}
       onLayout={({ nativeEvent }) => isExpanded && onCalendarShown(nativeEvent.layout)}
     >
-      <View style={styles.summary}>
-        <View style={styles.toggle}>
-          <ListRow
-            aria-expanded={isExpanded}
-            icon="calendar-outline"
-            label={dateRange ? formatDateRange(dateRange, formatContext) : shortcutName}
-            detail={t(isExpanded ? 'explore.calendar.hint' : 'explore.filters.chooseDates')}
-            trailingIcon={isExpanded ? 'chevron-up' : 'chevron-down'}
-            onPress={() => setIsExpanded(!isExpanded)}
-          />
-        </View>
-        {dateRange && (
-          <IconButton
-            icon="close-circle"
-            color={colors.muted}
-            label={t('explore.filters.clearDates')}
-            style={styles.clearButton}
-            onPress={() => onChange(null)}
-          />
-        )}
+      <View style={styles.toggle}>
+        <ListRow
+          aria-expanded={isExpanded}
+          icon="calendar-outline"
+          label={dateRange ? formatDateRange(dateRange, formatContext) : shortcutName}
+          detail={!isExpanded && t('explore.filters.chooseDates')}
+          trailingIcon={isExpanded ? 'chevron-up' : 'chevron-down'}
+          onPress={() => setIsExpanded(!isExpanded)}
+        />
       </View>
       {isExpanded && <RangeCalendar dateRange={dateRange} onChange={onChange} />}
     </Section>
@@ -52,12 +40,5 @@ export default function DateRangeFilter({ control, dateShortcut, onCalendarShown
 }
 
 const styles = StyleSheet.create({
-  summary: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    borderRadius: radii.control,
-    backgroundColor: colors.surfaceRaised,
-  },
-  toggle: { flex: 1 },
-  clearButton: { marginRight: spacing.xs },
+  toggle: { borderRadius: radii.control, backgroundColor: colors.surfaceRaised },
 });

@@ -34,7 +34,7 @@ export default function ExploreContent() {
           onOpenFilters={handleOpenFilters}
         />
         {isMapShown ? (
-          <SearchMap searchFilters={searchFilters} />
+          <SearchMap searchFilters={searchFilters} results={searchResults.results} />
         ) : (
           <ResultsList
             key={getSearchKey(searchFilters)}

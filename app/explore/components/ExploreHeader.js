@@ -13,14 +13,14 @@ import DebouncedSearchField from './DebouncedSearchField.js';
 import FiltersButton from './FiltersButton.js';
 import OriginChip from './OriginChip.js';
 
-// Below this width, at a font scale of 1, Free only leaves too little of its row to the search box.
-const MIN_SHARED_ROW_WIDTH = 330;
+// Below this width, at a font scale of 1, the icon buttons and Free only each move one row down.
+const MIN_REGULAR_WIDTH = 330;
 
 export default function ExploreHeader({ query, isMapShown, onToggleMap, onOpenFilters }) {
   const { t } = useTranslation();
   const { updateQuery } = useServices().search;
   const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_SHARED_ROW_WIDTH;
+  const isNarrow = width / fontScale < MIN_REGULAR_WIDTH;
   const handleTextCommit = useCallback((searchText) => updateQuery({ searchText }), [updateQuery]);
 
   function handleChipChange(fields) {
@@ -38,27 +38,33 @@ export default function ExploreHeader({ query, isMapShown, onToggleMap, onOpenFi
       onPress={() => handleChipChange({ freeOnly: !query.freeOnly })}
     />
   );
+  const iconButtons = (
+    <>
+      <IconButton
+        isFilled
+        icon={isMapShown ? 'list' : 'map-outline'}
+        label={t(isMapShown ? 'explore.showList' : 'explore.showMap')}
+        onPress={onToggleMap}
+      />
+      <FiltersButton activeCount={countActiveFilters(query)} onPress={onOpenFilters} />
+    </>
+  );
 
   return (
     <View style={styles.header}>
       <View style={styles.row}>
-        <OriginChip />
-        <IconButton
-          isFilled
-          icon={isMapShown ? 'list' : 'map-outline'}
-          label={t(isMapShown ? 'explore.showList' : 'explore.showMap')}
-          onPress={onToggleMap}
-        />
-        <FiltersButton activeCount={countActiveFilters(query)} onPress={onOpenFilters} />
+        <OriginChip textVariant={isNarrow ? 'section' : 'title'} />
+        {!isNarrow && iconButtons}
       </View>
       <View style={[styles.row, styles.searchRow]}>
         <DebouncedSearchField
           label={t('explore.search')}
+          placeholder={t(isNarrow ? 'explore.searchShort' : 'explore.search')}
           value={query.searchText}
           style={styles.searchField}
           onCommit={handleTextCommit}
         />
-        {!isNarrow && freeOnlyChip}
+        {isNarrow ? iconButtons : freeOnlyChip}
       </View>
       <ScrollView
         horizontal

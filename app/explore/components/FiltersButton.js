@@ -34,6 +34,7 @@ const styles = StyleSheet.create({
     minHeight: 22,
     alignItems: 'center',
     justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
     borderRadius: radii.pill,
     borderWidth: 2,
     borderColor: colors.background,

@@ -31,7 +31,7 @@ export default function OngoingToggle({ title, previewActivities, isExpanded, on
         </View>
         <View style={styles.texts}>
           <AppText variant="cardTitle">{title}</AppText>
-          <AppText variant="caption" color={colors.muted} numberOfLines={1}>
+          <AppText variant="caption" color={colors.muted}>
             {t('explore.ongoingDetail')}
           </AppText>
         </View>

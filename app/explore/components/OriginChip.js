@@ -11,7 +11,7 @@ import useOpenMapPicker from '../hooks/useOpenMapPicker.js';
 import { getOriginPlaceName, isLocationFailure } from '../utils/origin.js';
 
 /** Names the search origin, as the screen's title, and opens the map picker. */
-export default function OriginChip() {
+export default function OriginChip({ textVariant }) {
   const { t } = useTranslation();
   const openMapPicker = useOpenMapPicker();
   const { origin, locationStatus } = useStore(useServices().search.originStore);
@@ -26,7 +26,14 @@ export default function OriginChip() {
       onPress={openMapPicker}
     >
       <Icon name="location" size={22} color={colors.pin} />
-      <AppText variant="title" maxFontSizeMultiplier={1.2} numberOfLines={1} style={styles.name}>
+      <AppText
+        adjustsFontSizeToFit
+        variant={textVariant}
+        minimumFontScale={0.75}
+        maxFontSizeMultiplier={1.2}
+        numberOfLines={1}
+        style={styles.name}
+      >
         {name}
       </AppText>
       <Icon name="chevron-down" size={18} color={colors.muted} />

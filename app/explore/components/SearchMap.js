@@ -1,21 +1,25 @@
-import { LIMITS } from '@cercavila/functions/domain';
+import { useMemo } from 'react';
 
 import useServices from '../../common/hooks/useServices.js';
 import ResultsMap from '../../map/components/ResultsMap.js';
 
-/** The map view, whose category chips and "Search this area" change the search. */
-export default function SearchMap({ searchFilters }) {
+/** The map view, which falls back to the list's `results` when it cannot fetch its markers. */
+export default function SearchMap({ searchFilters, results }) {
   const { search } = useServices();
+  const cachedActivities = useMemo(
+    () => results?.ongoing.items.concat(results.scheduled.items),
+    [results],
+  );
 
   function handleSearchArea({ radiusKm, ...origin }) {
-    const { min, max } = LIMITS.radiusKm;
     search.pickOrigin(origin);
-    search.updateQuery({ radiusKm: Math.min(max, Math.max(min, Math.round(radiusKm))) });
+    search.updateQuery({ radiusKm });
   }
 
   return (
     <ResultsMap
       searchFilters={searchFilters}
+      cachedActivities={cachedActivities}
       onCategoriesChange={(categories) => search.updateQuery({ categories })}
       onSearchArea={handleSearchArea}
     />

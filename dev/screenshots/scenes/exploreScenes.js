@@ -2,6 +2,7 @@ import { findTown } from '@cercavila/functions/domain';
 
 import {
   applyFilters,
+  captureSheet,
   scrollDown,
   SEARCH_URL_PATTERN,
   selectShortcut,
@@ -27,19 +28,12 @@ export async function captureExploreList(scene) {
   await page.getByRole('searchbox').fill('xilòfon');
   await page.getByText(t('explore.empty.title')).waitFor();
   await capture('explore-empty');
-
-  await pressButton(scene, 'explore.empty.reset');
-  await pressButton(scene, 'explore.showMap');
-  await capture('explore-map');
 }
 
 export async function captureExploreWithoutLocation(scene) {
   await scene.openApp({ locationOptions: { isGranted: false } });
   await waitForCards(scene);
   await scene.capture('explore-location-denied');
-
-  await pressButton(scene, 'explore.pickPlace');
-  await scene.capture('explore-map-picker');
 }
 
 export async function captureExploreFilters(scene) {
@@ -50,17 +44,17 @@ export async function captureExploreFilters(scene) {
   await toggleCheckbox(scene, 'common.categories.culture');
   await capture('explore-filters');
 
-  await pressButton(scene, 'explore.filters.chooseDates');
+  await page.getByText(t('explore.filters.chooseDates')).click();
   await pressButton(scene, 'explore.calendar.nextMonth');
   await page.getByRole('button').getByText('3', { exact: true }).click();
   await page.getByRole('button').getByText('18', { exact: true }).click();
-  await capture('explore-filters-calendar');
+  await captureSheet(scene, 'explore-filters-calendar');
 
   const priceInput = page.getByRole('textbox', { name: t('explore.filters.maxPrice') });
   await priceInput.fill('8,5,0');
   await applyFilters(scene);
   await scrollDown(scene, 2000);
-  await capture('explore-filters-price-error');
+  await captureSheet(scene, 'explore-filters-price-error');
 
   await priceInput.fill('18,50');
   await applyFilters(scene);
@@ -98,6 +92,23 @@ export async function captureExploreFaults(scene) {
 
   await selectShortcut(scene, 'today');
   await capture('explore-offline-changed-query');
+}
+
+export async function captureExploreOngoing(scene) {
+  const { page, openApp, capture, t } = scene;
+  await openApp();
+  await pressButton(scene, 'explore.filters.title');
+  const slider = page.getByRole('slider');
+  const { width, height } = await slider.boundingBox();
+  await slider.click({ position: { x: width - 1, y: height / 2 } });
+  await applyFilters(scene);
+
+  const ongoingToggle = page.getByText(t('explore.ongoingDetail'));
+  await ongoingToggle.waitFor();
+  await capture('explore-ongoing-collapsed');
+
+  await ongoingToggle.click();
+  await capture('explore-ongoing-expanded');
 }
 
 /** A city, a town and a rural area. Most telling with a real agenda, given by --agenda. */
