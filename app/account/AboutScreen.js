@@ -27,7 +27,11 @@ const DATA_CREDITS = [
     detailKey: 'countriesStatesCities',
     url: 'https://github.com/dr5hn/countries-states-cities-database',
   },
-  { name: 'Natural Earth', detailKey: 'naturalEarth', url: 'https://www.naturalearthdata.com' },
+  {
+    name: '© OpenStreetMap contributors',
+    detailKey: 'openStreetMap',
+    url: 'https://www.openstreetmap.org/copyright',
+  },
 ];
 
 export default function AboutScreen() {

@@ -50,6 +50,12 @@ export const categoryThemes = {
   other: { color: '#B4BDD0', shade: '#2F3648', icon: 'shapes' },
 };
 
+export const REFRESH_CONTROL_COLORS = {
+  colors: [colors.accentText],
+  progressBackgroundColor: colors.surfaceRaised,
+  tintColor: colors.muted,
+};
+
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 
 export const radii = { sm: 8, control: 12, card: 16, miniMap: 20, sheet: 24, pill: 999 };

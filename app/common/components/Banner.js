@@ -57,7 +57,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     borderRadius: radii.control,
   },
-  icon: { marginTop: spacing.md },
+  icon: { marginTop: 11 },
   // The action wraps below the message when both do not fit on one line.
   content: {
     flex: 1,

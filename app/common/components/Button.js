@@ -18,6 +18,7 @@ export default function Button({
   label,
   variant = 'primary',
   icon,
+  iconColor = LABEL_COLORS[variant],
   isLoading,
   disabled,
   style,
@@ -32,7 +33,11 @@ export default function Button({
       style={[styles.button, styles[variant], isLoading && styles.loading, style]}
       {...touchableProps}
     >
-      {isLoading ? <ActivityIndicator color={color} /> : icon && <Icon name={icon} color={color} />}
+      {isLoading ? (
+        <ActivityIndicator color={color} />
+      ) : (
+        icon && <Icon name={icon} color={iconColor} />
+      )}
       <AppText variant="cardTitle" color={color} style={styles.label}>
         {label}
       </AppText>
