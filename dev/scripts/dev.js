@@ -1,10 +1,13 @@
-import { lanNetwork } from 'lan-network';
+import { createRequire } from 'node:module';
 
 import { resolveProjectPath } from './paths.js';
 import { METRO_PORT } from './ports.js';
 import { requireFreePorts } from './prerequisites.js';
 import { runWithEmulators } from './runWithEmulators.js';
 import { writeFunctionsEnvironment } from './writeFunctionsEnvironment.js';
+
+// lan-network exports nothing to `import`.
+const { lanNetwork } = createRequire(import.meta.url)('lan-network');
 
 const expoArguments = process.argv.slice(2);
 // Photo URLs carry this host, so it is the one that Expo gives to the phone.

@@ -12,6 +12,22 @@ const parserOptions = {
   },
 };
 
+/** Adds to pendingHandlers a promise that resolves when the handler ends, also after an abort. */
+function trackHandlers(pendingHandlers) {
+  return (request, response, next) => {
+    const endResponse = response.end.bind(response);
+    const completion = new Promise((resolve) => {
+      response.end = (...args) => {
+        pendingHandlers.delete(completion);
+        resolve();
+        return endResponse(...args);
+      };
+    });
+    pendingHandlers.add(completion);
+    next();
+  };
+}
+
 /** Serves one instance of createApi on a free loopback port. Returns `{ baseUrl, stop }`. */
 export async function startApiServer(dependencies) {
   const runtime = express();
@@ -19,18 +35,20 @@ export async function startApiServer(dependencies) {
   await once(server, 'listening');
   const baseUrl = `http://127.0.0.1:${server.address().port}`;
 
+  const pendingHandlers = new Set();
   runtime.use(
     express.json(parserOptions),
     express.text(parserOptions),
     express.urlencoded({ ...parserOptions, extended: true }),
     express.raw({ ...parserOptions, type: '*/*' }),
+    trackHandlers(pendingHandlers),
     createApi({ ...dependencies, apiBaseUrl: baseUrl }),
   );
 
   async function stop() {
     server.close();
     server.closeAllConnections();
-    await once(server, 'close');
+    await Promise.all([once(server, 'close'), ...pendingHandlers]);
   }
   return { baseUrl, stop };
 }
