@@ -1,0 +1,106 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import Screen from '../common/components/Screen.js';
+import ScreenScrollView from '../common/components/ScreenScrollView.js';
+import useServices from '../common/hooks/useServices.js';
+import { spacing } from '../common/theme.js';
+import AboutSection from './components/AboutSection.js';
+import ConfirmDialog from './components/ConfirmDialog.js';
+import ConflictDialog from './components/ConflictDialog.js';
+import EditorFooter from './components/EditorFooter.js';
+import EditorNotices from './components/EditorNotices.js';
+import { FieldAnchorContext } from './components/FieldAnchor.js';
+import LanguagesSection from './components/LanguagesSection.js';
+import LinkSection from './components/LinkSection.js';
+import LocationSection from './components/LocationSection.js';
+import PhotoSection from './components/PhotoSection.js';
+import PriceSection from './components/PriceSection.js';
+import RemovalButtons from './components/RemovalButtons.js';
+import ScheduleSection from './components/ScheduleSection.js';
+import StatusBadge from './components/StatusBadge.js';
+import useEditorActions from './hooks/useEditorActions.js';
+import useEditorPhoto from './hooks/useEditorPhoto.js';
+import useErrorScroll from './hooks/useErrorScroll.js';
+import { getBadgeStatus } from './utils/getBadgeStatus.js';
+
+function getEditorMode({ activity, form }) {
+  if (activity) return 'edit';
+  return form.getValues('sourceSchedule') ? 'duplicate' : 'create';
+}
+
+export default function ActivityFormScreen({ editor }) {
+  const { t } = useTranslation();
+  const { clock } = useServices();
+  const { scrollViewRef, contentRef, anchors, scrollToFirstError } = useErrorScroll();
+  const actions = useEditorActions(editor, scrollToFirstError);
+  const photo = useEditorPhoto(editor);
+  const [actionToConfirm, setActionToConfirm] = useState(null);
+  const { activity } = editor;
+  const mode = getEditorMode(editor);
+
+  function handleConfirm() {
+    setActionToConfirm(null);
+    if (actionToConfirm === 'delete') actions.delete();
+    else editor.close();
+  }
+
+  const statusBadge = activity && (
+    <View style={styles.status}>
+      <StatusBadge status={getBadgeStatus(activity, clock.now())} />
+    </View>
+  );
+
+  return (
+    <Screen title={t(`organiser.editor.${mode}Title`)} exitButton="back" actions={statusBadge}>
+      <ScreenScrollView ref={scrollViewRef} disableScrollOnKeyboardHide>
+        <View
+          ref={contentRef}
+          collapsable={false}
+          style={[styles.sections, actions.activeRequest && styles.locked]}
+        >
+          <FieldAnchorContext value={anchors}>
+            <EditorNotices editor={editor} onDiscard={() => setActionToConfirm('discard')} />
+            {mode === 'duplicate' && <ScheduleSection editor={editor} />}
+            <PhotoSection photo={photo} />
+            <AboutSection editor={editor} />
+            {mode !== 'duplicate' && <ScheduleSection editor={editor} />}
+            <LocationSection editor={editor} />
+            <PriceSection editor={editor} />
+            <LinkSection editor={editor} />
+            <LanguagesSection editor={editor} />
+            <RemovalButtons
+              editor={editor}
+              isDeleting={actions.activeRequest?.type === 'delete'}
+              onDiscard={() => setActionToConfirm('discard')}
+              onDelete={() => setActionToConfirm('delete')}
+            />
+          </FieldAnchorContext>
+        </View>
+      </ScreenScrollView>
+      <EditorFooter
+        activity={activity}
+        actions={actions}
+        isConvertingPhoto={photo.step === 'converting'}
+      />
+      {actionToConfirm && (
+        <ConfirmDialog
+          action={actionToConfirm}
+          onConfirm={handleConfirm}
+          onDismiss={() => setActionToConfirm(null)}
+        />
+      )}
+      {actions.conflictingActivity && (
+        <ConflictDialog values={editor.form.getValues()} actions={actions} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { marginRight: spacing.sm },
+  sections: { gap: spacing.xxl },
+  // What the user typed during a save would not be in it.
+  locked: { pointerEvents: 'none', opacity: 0.6 },
+});

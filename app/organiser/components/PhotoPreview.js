@@ -1,0 +1,49 @@
+import { Image } from 'expo-image';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import Card from '../../common/components/Card.js';
+import IconButton from '../../common/components/IconButton.js';
+import { colors, spacing } from '../../common/theme.js';
+import PhotoProgress from './PhotoProgress.js';
+
+/** Shows the whole photo over a blurred copy. `uri` is null while the first photo is converted. */
+export default function PhotoPreview({ uri, step, onRemove }) {
+  const { t } = useTranslation();
+  return (
+    <Card style={styles.frame}>
+      {uri && (
+        <>
+          <Image source={uri} blurRadius={30} style={[StyleSheet.absoluteFill, styles.backdrop]} />
+          <Image
+            accessible
+            accessibilityLabel={t('organiser.photo.preview')}
+            source={uri}
+            contentFit="contain"
+            style={StyleSheet.absoluteFill}
+          />
+        </>
+      )}
+      {step && <PhotoProgress step={step} />}
+      {step !== 'converting' && (
+        <IconButton
+          icon="trash-outline"
+          label={t('organiser.photo.remove')}
+          style={styles.removeButton}
+          onPress={onRemove}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { height: 220 },
+  backdrop: { opacity: 0.45 },
+  removeButton: {
+    position: 'absolute',
+    top: spacing.sm,
+    right: spacing.sm,
+    backgroundColor: colors.scrim,
+  },
+});

@@ -1,0 +1,39 @@
+import { toNestErrors } from '@hookform/resolvers';
+import { useRef } from 'react';
+import { useForm } from 'react-hook-form';
+
+import useServices from '../../common/hooks/useServices.js';
+import { validateForm } from '../utils/validateForm.js';
+
+/** Returns the editor's form. It applies the rules of the last submit: a draft's or publishing's. */
+export default function useActivityForm(defaultValues, activity) {
+  const { clock } = useServices();
+  const lastSubmitRef = useRef(null);
+
+  function resolveValues(values, context, options) {
+    const { errorKeys, fields } = validateForm(values, {
+      isPublishing: lastSubmitRef.current?.shouldPublish || activity?.status === 'published',
+      isFirstPublish: !activity?.firstPublishedAt,
+      now: clock.now(),
+    });
+    const errors = Object.fromEntries(
+      Object.entries(errorKeys).map(([path, message]) => [path, { type: 'validate', message }]),
+    );
+    return { values: fields ?? {}, errors: toNestErrors(errors, options) };
+  }
+
+  const form = useForm({ defaultValues, resolver: resolveValues, shouldFocusError: false });
+
+  /** Calls `onValid(fields)` with the fields of a request, or `onInvalid(errors)`. */
+  function submit({ shouldPublish, onValid, onInvalid }) {
+    lastSubmitRef.current = { shouldPublish };
+    return form.handleSubmit(onValid, onInvalid)();
+  }
+
+  /** Updates every error, because a rule can span several fields. */
+  function revalidate() {
+    if (lastSubmitRef.current) form.trigger();
+  }
+
+  return { form, submit, revalidate };
+}

@@ -1,0 +1,5 @@
+import { getDisplayStatus } from '@cercavila/functions/domain';
+
+export function getBadgeStatus(activity, now) {
+  return activity.isTakenDown ? 'takenDown' : getDisplayStatus(activity, now);
+}
