@@ -10,8 +10,7 @@ function mixColors(baseColor, addedColor, ratio) {
   return `rgb(${channels.join(', ')})`;
 }
 
-const { charity, family, festival, gastronomy, heritage, nature, sports, workshops } =
-  categoryThemes;
+const { charity, festival, gastronomy, heritage, nature, sports, workshops } = categoryThemes;
 
 const FIXED_COLORS = {
   cream: mixColors(colors.text, heritage.color, 0.22),
@@ -29,7 +28,6 @@ const FIXED_COLORS = {
   darkGreen: mixColors(nature.color, nature.shade, 0.5),
   lightBlue: sports.color,
   blue: colors.accent,
-  navy: family.shade,
 };
 
 /** The `[primary, secondary]` colours of clothes and objects. */

@@ -7,13 +7,14 @@ import Card from '../../common/components/Card.js';
 import Touchable from '../../common/components/Touchable.js';
 import { categoryThemes, colors } from '../../common/theme.js';
 import FavouriteIconButton from '../../favourites/components/FavouriteIconButton.js';
+import useCardLayout from '../hooks/useCardLayout.js';
 import useFormatContext from '../hooks/useFormatContext.js';
 import useOpenActivity from '../hooks/useOpenActivity.js';
 import { formatSchedule } from '../utils/formatDates.js';
 import { formatPrice } from '../utils/formatPrice.js';
 import { joinParts } from '../utils/joinParts.js';
 import ActivityThumbnail from './ActivityThumbnail.js';
-import { cardStyles, THUMBNAIL_SIZE } from './cardStyles.js';
+import { cardStyles } from './cardStyles.js';
 import PriceText from './PriceText.js';
 
 /**
@@ -26,6 +27,7 @@ import PriceText from './PriceText.js';
  */
 function ActivityCard({ activity, rangeStartDay, onPress, onRemoveFavourite, ...touchableProps }) {
   const context = useFormatContext();
+  const { thumbnailSize, titleLineCount } = useCardLayout();
   const openActivity = useOpenActivity();
 
   const { title } = getLocalisedText(activity, context.language);
@@ -44,12 +46,12 @@ function ActivityCard({ activity, rangeStartDay, onPress, onRemoveFavourite, ...
         onPress={() => (onPress ?? openActivity)(activity)}
         {...touchableProps}
       >
-        <ActivityThumbnail activity={activity} size={THUMBNAIL_SIZE} />
+        <ActivityThumbnail activity={activity} size={thumbnailSize} />
         <View style={cardStyles.texts}>
           <AppText variant="caption" color={categoryThemes[activity.category].color}>
             {schedule}
           </AppText>
-          <AppText variant="cardTitle" numberOfLines={2}>
+          <AppText variant="cardTitle" numberOfLines={titleLineCount}>
             {title}
           </AppText>
           <View style={cardStyles.besideCornerButton}>

@@ -4,17 +4,19 @@ import Card from '../../common/components/Card.js';
 import Skeleton from '../../common/components/Skeleton.js';
 import SkeletonBlock from '../../common/components/SkeletonBlock.js';
 import { radii, spacing } from '../../common/theme.js';
-import { cardStyles, THUMBNAIL_SIZE } from './cardStyles.js';
+import useCardLayout from '../hooks/useCardLayout.js';
+import { cardStyles } from './cardStyles.js';
 
 /** The loading state of a list of ActivityCards. Like them, it has no outer margin. */
 export default function ActivityListSkeleton({ rowCount = 5, style }) {
+  const { thumbnailSize } = useCardLayout();
   return (
     <Skeleton style={[styles.list, style]}>
       {Array.from({ length: rowCount }, (_, index) => (
         <Card key={index} style={cardStyles.row}>
           <SkeletonBlock
-            width={THUMBNAIL_SIZE}
-            height={THUMBNAIL_SIZE}
+            width={thumbnailSize}
+            height={thumbnailSize}
             borderRadius={radii.control}
           />
           <View style={[cardStyles.texts, styles.lines]}>

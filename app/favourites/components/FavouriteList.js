@@ -9,7 +9,7 @@ import ExploreButton from '../../activity/components/ExploreButton.js';
 import EmptyState from '../../common/components/EmptyState.js';
 import ListHeading from '../../common/components/ListHeading.js';
 import ScreenScrollView from '../../common/components/ScreenScrollView.js';
-import { colors, spacing } from '../../common/theme.js';
+import { REFRESH_CONTROL_COLORS, spacing } from '../../common/theme.js';
 import useFavouriteList from '../hooks/useFavouriteList.js';
 import FavouriteRow from './FavouriteRow.js';
 import FavouritesNotice from './FavouritesNotice.js';
@@ -18,7 +18,7 @@ import FavouritesPlaceholder from './FavouritesPlaceholder.js';
 export default function FavouriteList() {
   const { t } = useTranslation();
   const { rows, missingCount, hasLoadedList, error, refreshList, togglePast } = useFavouriteList();
-  const pullToRefresh = useMutation({ mutationFn: refreshList });
+  const manualRefresh = useMutation({ mutationFn: refreshList });
   const listRef = useRef(null);
   useScrollToTop(listRef);
 
@@ -53,7 +53,7 @@ export default function FavouriteList() {
         <FavouritesPlaceholder
           isKnownEmpty={hasLoadedList && missingCount === 0}
           error={error}
-          onRetry={refreshList}
+          onRetry={manualRefresh.mutate}
         />
       </ScreenScrollView>
     );
@@ -73,16 +73,14 @@ export default function FavouriteList() {
         <FavouritesNotice
           missingCount={missingCount}
           error={error}
-          onRetry={pullToRefresh.mutate}
+          onRetry={manualRefresh.mutate}
         />
       }
       refreshControl={
         <RefreshControl
-          colors={[colors.accentText]}
-          progressBackgroundColor={colors.surfaceRaised}
-          tintColor={colors.muted}
-          refreshing={pullToRefresh.isPending}
-          onRefresh={pullToRefresh.mutate}
+          {...REFRESH_CONTROL_COLORS}
+          refreshing={manualRefresh.isPending}
+          onRefresh={manualRefresh.mutate}
         />
       }
     />

@@ -1,7 +1,8 @@
 import { getLocalisedText } from '@cercavila/functions/domain';
 import { StyleSheet, View } from 'react-native';
 
-import { cardStyles, THUMBNAIL_SIZE } from '../../activity/components/cardStyles.js';
+import { cardStyles } from '../../activity/components/cardStyles.js';
+import useCardLayout from '../../activity/hooks/useCardLayout.js';
 import useFormatContext from '../../activity/hooks/useFormatContext.js';
 import { formatSchedule } from '../../activity/utils/formatDates.js';
 import AppText from '../../common/components/AppText.js';
@@ -14,12 +15,13 @@ import { colors, radii } from '../../common/theme.js';
 export default function WithdrawnCard({ activity, onRemoveFavourite, ...accessibilityProps }) {
   const context = useFormatContext();
   const { language, t } = context;
+  const { thumbnailSize, titleLineCount } = useCardLayout();
   const title = activity ? getLocalisedText(activity, language).title : t('favourites.untitled');
 
   return (
     <Card>
       <View accessible style={cardStyles.row} {...accessibilityProps}>
-        <View style={styles.tile}>
+        <View style={[styles.tile, { width: thumbnailSize, height: thumbnailSize }]}>
           <Icon name="calendar-clear-outline" size={32} color={colors.controlBorder} />
         </View>
         <View style={cardStyles.texts}>
@@ -28,7 +30,7 @@ export default function WithdrawnCard({ activity, onRemoveFavourite, ...accessib
               {formatSchedule(activity, context)}
             </AppText>
           )}
-          <AppText variant="cardTitle" color={colors.muted} numberOfLines={2}>
+          <AppText variant="cardTitle" color={colors.muted} numberOfLines={titleLineCount}>
             {title}
           </AppText>
           <AppText variant="label" color={colors.warningText} style={cardStyles.besideCornerButton}>
@@ -49,8 +51,6 @@ export default function WithdrawnCard({ activity, onRemoveFavourite, ...accessib
 
 const styles = StyleSheet.create({
   tile: {
-    width: THUMBNAIL_SIZE,
-    height: THUMBNAIL_SIZE,
     borderRadius: radii.control,
     backgroundColor: colors.surfaceRaised,
     alignItems: 'center',

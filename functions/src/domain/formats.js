@@ -6,9 +6,12 @@ import { es } from 'date-fns/locale/es';
 import { DAY_MS, getMadridDay, toMadridWallClock } from './dates.js';
 
 // Each style has a date-fns pattern, and the suffix for a day outside the current year.
-// Catalan's `MMM` and `MMMM` include the preposition: "de gener", "d'abril".
 const DAY_PATTERNS = {
-  ca: { long: ['EEEE d MMMM', " 'de' y"], medium: ['EEE d LLL', ' y'], short: ['d MMM', ' y'] },
+  ca: {
+    long: ["EEEE d 'de' MMMM", " 'de' y"],
+    medium: ['EEE d MMM', ' y'],
+    short: ['d MMM', ' y'],
+  },
   es: {
     long: ["EEEE d 'de' MMMM", " 'de' y"],
     medium: ['EEE d MMM', ' y'],
@@ -27,7 +30,8 @@ function formatDayInStyle(style, day, { language, today }) {
   const text = format(new Date(`${day}T12:00:00`), isCurrentYear ? pattern : pattern + yearSuffix, {
     locale: LOCALES[language],
   });
-  return text[0].toUpperCase() + text.slice(1).replace("'", '’');
+  const elidedText = language === 'ca' ? text.replace(/ de (?=[ao])/, ' d’') : text;
+  return elidedText[0].toUpperCase() + elidedText.slice(1);
 }
 
 /** Returns "Saturday 16 January". `options` is `{ language, today }`; another year is named. */

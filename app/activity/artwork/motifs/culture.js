@@ -118,5 +118,38 @@ const FILM_PROJECTOR = [
   fillPaths('cream', drawCircle(36, 66, 7), drawStar(103, 65, 7)),
   fillPaths('ink', drawCircle(36, 66, 2.5)),
 ];
+const MOBILE_SCULPTURE = [
+  fillPaths('sand', 'M40 107 60 40 80 107H70L60 86 50 107Z'),
+  fillPaths('stone', 'M60 40 80 107H70L60 86Z'),
+  strokePaths(
+    'cream',
+    1.5,
+    'M24 52Q54 34 88 38V48M76 56Q88 42 104 52V62M76 56v4M60 40Q58 24 42 20M60 40Q64 22 78 18',
+  ),
+  fillPaths('primary', 'M26 48C42 58 36 84 20 80C6 76 8 56 26 48Z'),
+  fillPaths('secondary', 'M104 60Q116 76 102 82Q92 72 104 60Z', 'M44 20Q32 32 24 18Q34 8 44 20Z'),
+  fillPaths('gold', drawCircle(84, 18, 8)),
+  fillPaths('cream', drawCircle(78, 63, 5)),
+];
 
-export const CULTURE_MOTIFS = [EASEL, BOOK_AND_ROSE, GALLERY, ROSE_WINDOW, AMPHORA, FILM_PROJECTOR];
+const BOOKS_AND_LAMP = [
+  strokePaths('cream', 3, 'M98 104 104 56 76 26M88 105H108'),
+  fillPaths('gold', drawCircle(59, 40, 7), drawStar(40, 52, 5), drawStar(26, 34, 3.5)),
+  fillPaths('primary', 'M42 28C52 12 72 12 78 22S84 42 76 50Z', drawCircle(104, 56, 4)),
+  fillPaths('primary', drawRect(14, 93, 66, 14)),
+  fillPaths('gold', drawRect(22, 80, 60, 13)),
+  fillPaths('secondary', drawRect(17, 67, 56, 13)),
+  fillPaths('cream', drawRect(20, 96, 60, 8), drawRect(17, 70, 50, 7)),
+  strokePaths('wood', 1.8, 'M30 82v9M74 82v9M42 86.5H62'),
+];
+
+export const CULTURE_MOTIFS = [
+  EASEL,
+  BOOK_AND_ROSE,
+  GALLERY,
+  ROSE_WINDOW,
+  AMPHORA,
+  FILM_PROJECTOR,
+  MOBILE_SCULPTURE,
+  BOOKS_AND_LAMP,
+];

@@ -1,4 +1,12 @@
-import { drawCircle, drawCloud, drawRect, drawStar, fillPaths, strokePaths } from '../shapes.js';
+import {
+  drawArch,
+  drawCircle,
+  drawCloud,
+  drawRect,
+  drawStar,
+  fillPaths,
+  strokePaths,
+} from '../shapes.js';
 
 const DRAGON = [
   fillPaths(
@@ -86,5 +94,28 @@ const ROCKING_HORSE = [
   strokePaths('primary', 6, 'M14 90Q60 120 106 90'),
   fillPaths('gold', drawStar(32, 28, 6), drawStar(102, 70, 3.5)),
 ];
+const TOY_TRAIN = [
+  fillPaths('cream', drawCircle(84, 31, 4.5), drawCircle(74, 22, 6), drawCloud(36, 22)),
+  fillPaths(
+    'gold',
+    'M80 62 76 42H94L90 62Z',
+    drawArch(60, 52, 11, 10),
+    'M98 86 112 102H98Z',
+    drawCircle(100, 73, 6),
+  ),
+  fillPaths('secondary', 'M50 60H92q8 0 8 8V88H50Z'),
+  fillPaths('primary', drawRect(20, 40, 34, 48)),
+  fillPaths('ink', drawArch(29, 48, 16, 20)),
+  strokePaths('cream', 5, 'M16 39H58M14 88H100'),
+  fillPaths('gold', drawCircle(37, 93, 14), drawCircle(67, 98, 9), drawCircle(88, 98, 9)),
+  strokePaths('wood', 3.5, 'M37 93 67 98H88'),
+];
 
-export const FAMILY_MOTIFS = [DRAGON, SNAIL, HOT_AIR_BALLOON, KITE_FLYERS, ROCKING_HORSE];
+export const FAMILY_MOTIFS = [
+  DRAGON,
+  SNAIL,
+  HOT_AIR_BALLOON,
+  KITE_FLYERS,
+  ROCKING_HORSE,
+  TOY_TRAIN,
+];

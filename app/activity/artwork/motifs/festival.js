@@ -43,8 +43,9 @@ const HUMAN_TOWER = [
   strokePaths('primary', 3, 'M65 22 70 13M55 22 50 28'),
   fillPaths('skin', drawCircle(71, 11, 2.2)),
   ...drawCastellers([60], 42),
-  fillPaths('darkPrimary', ...CROWD_POSITIONS.map((x) => drawArch(x - 6.5, 108, 13, 14))),
-  fillPaths('wood', ...CROWD_POSITIONS.map((x) => drawCircle(x, 105, 3.8))),
+  fillPaths('primary', ...CROWD_POSITIONS.map((x) => drawArch(x - 6.5, 108, 13, 14))),
+  fillPaths('skin', ...CROWD_POSITIONS.map((x) => drawCircle(x, 106, 3.4))),
+  fillPaths('ink', ...CROWD_POSITIONS.map((x) => drawArch(x - 3.7, 101, 7.4, 4))),
   fillPaths('cream', drawStar(26, 40, 5), drawStar(96, 32, 4), drawStar(100, 64, 3)),
 ];
 
@@ -84,5 +85,24 @@ const GIANTS = [
     ]),
   ),
 ];
+const FIREWORK_RAYS = 'M0-6v-9M0 6v9M6 0h9M-6 0h-9M5 5l5 5M-5 5l-5 5M5-5l5-5M-5-5l-5-5';
 
-export const FESTIVAL_MOTIFS = [HUMAN_TOWER, GIANTS];
+const FESTIVAL_MARQUEE = [
+  ...transformLayers('translate(27 28)', [strokePaths('secondary', 2.4, FIREWORK_RAYS)]),
+  ...transformLayers('translate(94 32) scale(0.85)', [strokePaths('gold', 2.6, FIREWORK_RAYS)]),
+  strokePaths('cream', 1.6, 'M60 44V24'),
+  fillPaths('gold', 'M61 23 74 28 61 33Z'),
+  fillPaths('sand', 'M22 72H98L102 107H18Z'),
+  fillPaths('darkPrimary', 'M31 72H41L38 107H28ZM79 72H89L92 107H82Z'),
+  fillPaths('ink', 'M60 78Q64 98 76 107H44Q56 98 60 78Z'),
+  fillPaths(
+    'cream',
+    'M60 42Q78 62 105 70a9 8 0 0 1-18 0a9 8 0 0 1-18 0a9 8 0 0 1-18 0a9 8 0 0 1-18 0a9 8 0 0 1-18 0Q42 62 60 42Z',
+  ),
+  fillPaths(
+    'primary',
+    'M60 42Q78 62 105 70a9 8 0 0 1-18 0Q70 58 60 42ZM60 42 69 70a9 8 0 0 1-18 0ZM60 42Q50 58 33 70a9 8 0 0 1-18 0Q42 62 60 42Z',
+  ),
+];
+
+export const FESTIVAL_MOTIFS = [HUMAN_TOWER, GIANTS, FESTIVAL_MARQUEE];

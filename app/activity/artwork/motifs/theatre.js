@@ -32,8 +32,8 @@ const MASKS = [
 ];
 
 const CURTAIN = [
-  fillPaths('red', 'M8 12H44C44 40 34 58 20 68Q28 84 28 105H8Z'),
-  strokePaths('darkRed', 1.6, 'M33 22C32 42 26 56 16 66M21 22Q21 48 13 64M16 74q4 14 3 30'),
+  fillPaths('primary', 'M8 12H44C44 40 34 58 20 68Q28 84 28 105H8Z'),
+  strokePaths('darkPrimary', 1.6, 'M33 22C32 42 26 56 16 66M21 22Q21 48 13 64M16 74q4 14 3 30'),
   strokePaths('gold', 3, 'M9 70 20 68'),
 ];
 
@@ -47,7 +47,7 @@ const DANCER_ON_STAGE = [
   fillPaths('skin', drawCircle(60, 53, 4.6)),
   ...CURTAIN,
   ...transformLayers(MIRROR_TRANSFORM, CURTAIN),
-  fillPaths('darkRed', 'M8 10H112V18q-13 12-26 0q-13 12-26 0q-13 12-26 0q-13 12-26 0Z'),
+  fillPaths('darkPrimary', 'M8 10H112V18q-13 12-26 0q-13 12-26 0q-13 12-26 0q-13 12-26 0Z'),
   strokePaths('gold', 3, 'M7 10H113'),
 ];
 

@@ -1,5 +1,6 @@
 import {
   drawCircle,
+  drawEllipse,
   drawRect,
   drawStar,
   fillPaths,
@@ -37,5 +38,22 @@ const CRAFT_TOOLS = [
   fillPaths('gold', drawCircle(98, 97, 11), drawStar(18, 56, 5)),
   strokePaths('wood', 1.2, 'M90 91q10 2 15 13M95 87q9 3 13 12M88 98q7 2 11 9'),
 ];
+const PAINT_PALETTE = [
+  fillPaths(
+    'cream',
+    'M58 20C86 20 102 40 98 56C95 68 78 60 74 70C71 78 82 84 74 92C62 102 16 94 16 58C16 36 34 20 58 20Z',
+  ),
+  fillPaths('primary', drawCircle(56, 35, 8)),
+  fillPaths('gold', drawCircle(36, 46, 8)),
+  fillPaths('secondary', drawCircle(33, 68, 8)),
+  fillPaths('blue', drawCircle(78, 42, 8)),
+  fillPaths('ground', drawEllipse(56, 80, 7, 6)),
+  ...transformLayers('translate(90 80) rotate(28)', [
+    strokePaths('wood', 5, 'M0-8V28'),
+    fillPaths('primary', 'M-4-16C-11-26-1-30 0-40C9-30 9-22 4-16Z'),
+    fillPaths('sand', drawRect(-4, -17, 8, 10)),
+  ]),
+  fillPaths('gold', drawStar(18, 22, 5)),
+];
 
-export const WORKSHOPS_MOTIFS = [CANTIR_ON_WHEEL, CRAFT_TOOLS];
+export const WORKSHOPS_MOTIFS = [CANTIR_ON_WHEEL, CRAFT_TOOLS, PAINT_PALETTE];

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../common/components/AppText.js';
 import useServices from '../../../common/hooks/useServices.js';
-import { colors, spacing } from '../../../common/theme.js';
+import { colors } from '../../../common/theme.js';
 import useActivityActions from '../../hooks/useActivityActions.js';
 import OverlayButton from '../OverlayButton.js';
 import DetailButtons from './DetailButtons.js';
@@ -35,29 +35,26 @@ export default function ActivityDetail({ activity, refreshError, onRetry }) {
 
   return (
     <View style={styles.screen}>
-      <DetailScrollView headerAction={shareButton}>
-        <DetailPicture activity={activity} title={title} />
-        <View style={styles.body}>
-          <DetailHeading title={title} category={activity.category} setting={activity.setting} />
-          <DetailNotice
-            displayStatus={displayStatus}
-            refreshError={refreshError}
-            onRetry={onRetry}
-          />
-          <DetailFacts activity={activity} />
-          <DetailButtons
-            onAddToCalendar={displayStatus === 'published' ? actions.addToCalendar : null}
-            onOpenOriginalPage={activity.sourceUrl ? actions.openOriginalPage : null}
-          />
-          <DetailDescription description={description} />
-          <DetailLocation activity={activity} onOpenMapsApp={actions.openMapsApp} />
-          <DetailModeration activity={activity} title={title} />
-          {activity.attribution && (
-            <AppText variant="small" color={colors.muted}>
-              {t('activity.detail.source', { attribution: activity.attribution })}
-            </AppText>
-          )}
-        </View>
+      <DetailScrollView
+        title={title}
+        picture={<DetailPicture activity={activity} title={title} />}
+        headerAction={shareButton}
+      >
+        <DetailHeading title={title} category={activity.category} setting={activity.setting} />
+        <DetailNotice displayStatus={displayStatus} refreshError={refreshError} onRetry={onRetry} />
+        <DetailFacts activity={activity} />
+        <DetailButtons
+          onAddToCalendar={displayStatus === 'published' ? actions.addToCalendar : null}
+          onOpenOriginalPage={activity.sourceUrl ? actions.openOriginalPage : null}
+        />
+        <DetailDescription description={description} />
+        <DetailLocation activity={activity} onOpenMapsApp={actions.openMapsApp} />
+        <DetailModeration activity={activity} title={title} />
+        {activity.attribution && (
+          <AppText variant="small" color={colors.muted}>
+            {t('activity.detail.source', { attribution: activity.attribution })}
+          </AppText>
+        )}
       </DetailScrollView>
       <DetailFooter activity={activity} />
     </View>
@@ -66,5 +63,4 @@ export default function ActivityDetail({ activity, refreshError, onRetry }) {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
-  body: { gap: spacing.xl, paddingHorizontal: spacing.lg, paddingVertical: spacing.xl },
 });

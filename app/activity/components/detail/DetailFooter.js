@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import Button from '../../../common/components/Button.js';
 import ScreenFooter from '../../../common/components/ScreenFooter.js';
-import { spacing } from '../../../common/theme.js';
+import { colors, spacing } from '../../../common/theme.js';
 import useFavouriteToggle from '../../../favourites/hooks/useFavouriteToggle.js';
 import PriceText from '../PriceText.js';
 
@@ -26,6 +26,7 @@ export default function DetailFooter({ activity }) {
           aria-label={accessibleName}
           label={t(isFavourite ? 'favourites.saved' : 'common.save')}
           icon={isFavourite ? 'heart' : 'heart-outline'}
+          iconColor={isFavourite ? colors.pin : colors.text}
           variant={isFavourite ? 'secondary' : 'primary'}
           style={styles.button}
           onPress={toggleFavourite}

@@ -12,6 +12,7 @@ import CategoryArtwork from '../CategoryArtwork.js';
 import { OVERLAY_HEADER_HEIGHT } from '../OverlayHeader.js';
 
 const MAX_PHOTO_HEIGHT_RATIO = 0.4;
+const HEADER_BUTTON_CLEARANCE = 64;
 const ARTWORK_HEIGHT_RATIO = 0.54;
 
 /** The top of the detail: the whole photo over a blur of itself, or the category's artwork. */
@@ -35,8 +36,10 @@ export default function DetailPicture({ activity, title }) {
     width: width - 2 * spacing.lg,
     height: height * MAX_PHOTO_HEIGHT_RATIO,
   });
+  const fitsBetweenButtons = size.width <= width - 2 * HEADER_BUTTON_CLEARANCE;
+  const paddingTop = insets.top + (fitsBetweenButtons ? spacing.sm : OVERLAY_HEADER_HEIGHT);
   return (
-    <View style={[styles.frame, { paddingTop: insets.top + OVERLAY_HEADER_HEIGHT }]}>
+    <View style={[styles.frame, { paddingTop }]}>
       <Image source={photo.thumbnailUrl} blurRadius={40} style={styles.backdrop} />
       <Touchable
         aria-label={t('activity.detail.openPhoto')}

@@ -1,42 +1,67 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, {
   interpolate,
   useAnimatedRef,
   useAnimatedStyle,
   useScrollOffset,
 } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors } from '../../../common/theme.js';
+import AppText from '../../../common/components/AppText.js';
+import { colors, spacing } from '../../../common/theme.js';
 import OverlayButton from '../OverlayButton.js';
-import OverlayHeader from '../OverlayHeader.js';
+import OverlayHeader, { OVERLAY_HEADER_HEIGHT } from '../OverlayHeader.js';
 
-const FADE_OFFSETS = [40, 120];
+const FADE_DISTANCE = 48;
 
-/** A scroll view under a header of Back and `headerAction`, which turns opaque on scrolling. */
-export default function DetailScrollView({ headerAction, children }) {
+/** Returns a style that is transparent until scrollOffset nears endOffset. */
+function useFadeInStyle(scrollOffset, endOffset) {
+  return useAnimatedStyle(() => ({
+    opacity: interpolate(
+      scrollOffset.value,
+      [endOffset - FADE_DISTANCE, endOffset],
+      [0, 1],
+      'clamp',
+    ),
+  }));
+}
+
+/** Scrolls `picture` and `children` under a header that takes the title once they pass beneath it. */
+export default function DetailScrollView({ title, picture, headerAction, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const headerHeight = useSafeAreaInsets().top + OVERLAY_HEADER_HEIGHT;
+  const [pictureHeight, setPictureHeight] = useState(0);
+  const pictureEndOffset = Math.max(FADE_DISTANCE, pictureHeight - headerHeight);
   const scrollViewRef = useAnimatedRef();
   const scrollOffset = useScrollOffset(scrollViewRef);
-  const fadeStyle = useAnimatedStyle(() => ({
-    opacity: interpolate(scrollOffset.value, FADE_OFFSETS, [0, 1], 'clamp'),
-  }));
+  const backgroundStyle = useFadeInStyle(scrollOffset, pictureEndOffset);
+  const titleStyle = useFadeInStyle(scrollOffset, pictureEndOffset + spacing.xl + FADE_DISTANCE);
 
   return (
     <>
       <OverlayHeader>
-        <Animated.View style={[styles.headerBackground, fadeStyle]} />
+        <Animated.View style={[styles.headerBackground, backgroundStyle]} />
         <OverlayButton
           icon="arrow-back"
           label={t('common.back')}
           onPress={() => navigation.goBack()}
         />
+        <Animated.View aria-hidden style={[styles.headerTitle, titleStyle]}>
+          <AppText variant="cardTitle" numberOfLines={1}>
+            {title}
+          </AppText>
+        </Animated.View>
         {headerAction}
       </OverlayHeader>
       <Animated.ScrollView ref={scrollViewRef} indicatorStyle="white">
-        {children}
+        <View onLayout={({ nativeEvent }) => setPictureHeight(nativeEvent.layout.height)}>
+          {picture}
+        </View>
+        <View style={styles.body}>{children}</View>
       </Animated.ScrollView>
     </>
   );
@@ -51,4 +76,6 @@ const styles = StyleSheet.create({
     borderBottomColor: colors.border,
     backgroundColor: colors.background,
   },
+  headerTitle: { flex: 1, paddingHorizontal: spacing.md },
+  body: { gap: spacing.xl, paddingHorizontal: spacing.lg, paddingVertical: spacing.xl },
 });
