@@ -3,3 +3,8 @@
   outline: none;
   scrollbar-width: none;
 }
+
+/* react-native-web ignores thumbColor while a Switch is on. */
+:has(+ input[role='switch']) {
+  background-color: white !important;
+}

@@ -15,6 +15,7 @@ export default function SwitchRow({ label, value, onValueChange }) {
         {label}
       </AppText>
       <Switch
+        accessible
         aria-label={label}
         ios_backgroundColor={colors.controlBorder}
         thumbColor={colors.text}

@@ -40,3 +40,8 @@ jest.mock('expo-crypto', () => {
       crypto.createHash(algorithm).update(text).digest(encoding),
   };
 });
+
+// Metro bundles this source. The CommonJS build that Jest would resolve has no worklets.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+  jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
+);
