@@ -209,6 +209,16 @@ describe('cache', () => {
     expect(screen.getByRole('checkbox', { name: 'Free only' })).not.toBeChecked();
   });
 
+  test('can be restored after a changed query has failed online', async () => {
+    await launchAndList(FREE_AND_PAID);
+    phone.network.failRequests(ROUTE);
+    await toggleFreeOnly();
+
+    await pressButton('Show saved search');
+
+    await expectListedTitles(['Free', 'Paid']);
+  });
+
   test.each([true, false])('omits a hidden organiser when isOnline is %s', async (isOnline) => {
     await launchAndList([{ title: 'Concert' }, { title: 'Spam', organiserId: 'spammer' }]);
     writeStoredState('hiddenOrganisers', { organisers: [{ id: 'spammer', name: 'Spammer' }] });

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,15 +15,19 @@ export default function DateRangeFilter({ control, dateShortcut, onCalendarShown
   const { t } = formatContext;
   const { value: dateRange, onChange } = useController({ control, name: 'dateRange' }).field;
   const [isExpanded, setIsExpanded] = useState(false);
+  const wasExpandedRef = useRef(false);
   const shortcutName = t(
     dateShortcut === 'any' ? 'explore.filters.anyDate' : `explore.shortcuts.${dateShortcut}`,
   );
 
+  // A later layout must not scroll the calendar between the two presses of a range.
+  function handleLayout({ nativeEvent }) {
+    if (isExpanded && !wasExpandedRef.current) onCalendarShown(nativeEvent.layout);
+    wasExpandedRef.current = isExpanded;
+  }
+
   return (
-    <Section
-      title={t('explore.filters.dates')}
-      onLayout={({ nativeEvent }) => isExpanded && onCalendarShown(nativeEvent.layout)}
-    >
+    <Section title={t('explore.filters.dates')} onLayout={handleLayout}>
       <View style={styles.toggle}>
         <ListRow
           aria-expanded={isExpanded}

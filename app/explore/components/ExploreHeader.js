@@ -67,6 +67,8 @@ export default function ExploreHeader({ query, isMapShown, onToggleMap, onOpenFi
         {isNarrow ? iconButtons : freeOnlyChip}
       </View>
       <ScrollView
+        // Scrolls back to the start, where the chip of a new dateRange is.
+        key={JSON.stringify(query.dateRange)}
         horizontal
         alwaysBounceHorizontal={false}
         contentContainerStyle={[styles.row, styles.chipRow]}

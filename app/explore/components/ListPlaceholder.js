@@ -6,11 +6,19 @@ import useIsOnline from '../../common/hooks/useIsOnline.js';
 import { spacing } from '../../common/theme.js';
 import NoMatchesState from './NoMatchesState.js';
 import OfflineState from './OfflineState.js';
+import RestoreSearchButton from './RestoreSearchButton.js';
 
 function PlaceholderContent({ results, cachedResults, error, refetch }) {
   const isOnline = useIsOnline();
   if (!isOnline) return <OfflineState cachedResults={cachedResults} onRetry={refetch} />;
-  if (error) return <ErrorState error={error} onRetry={refetch} />;
+  if (error) {
+    return (
+      <>
+        <ErrorState error={error} onRetry={refetch} />
+        {cachedResults && <RestoreSearchButton variant="text" />}
+      </>
+    );
+  }
   if (results) return <NoMatchesState results={results} />;
   return (
     <View style={styles.skeleton}>
@@ -30,6 +38,6 @@ export default function ListPlaceholder({ searchResults, header, ...scrollViewPr
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingHorizontal: spacing.lg },
+  content: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
   skeleton: { paddingTop: spacing.sm },
 });

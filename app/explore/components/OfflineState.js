@@ -1,14 +1,13 @@
 import useFormatContext from '../../activity/hooks/useFormatContext.js';
 import Button from '../../common/components/Button.js';
 import EmptyState from '../../common/components/EmptyState.js';
-import useServices from '../../common/hooks/useServices.js';
 import { describeSearch } from '../utils/describeSearch.js';
+import RestoreSearchButton from './RestoreSearchButton.js';
 
 /** Replaces the results of a search that is not cached, and offers the one that is. */
 export default function OfflineState({ cachedResults, onRetry }) {
   const formatContext = useFormatContext();
   const { t } = formatContext;
-  const { search } = useServices();
   const message = cachedResults
     ? t('explore.cache.otherSearch', { search: describeSearch(cachedResults, formatContext) })
     : t('explore.cache.none');
@@ -21,7 +20,7 @@ export default function OfflineState({ cachedResults, onRetry }) {
       message={message}
     >
       {cachedResults ? (
-        <Button label={t('explore.cache.restore')} onPress={search.restoreCachedSearch} />
+        <RestoreSearchButton />
       ) : (
         <Button icon="refresh" label={t('common.retry')} onPress={onRetry} />
       )}

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 
-import { colors, spacing } from '../../common/theme.js';
+import { REFRESH_CONTROL_COLORS, spacing } from '../../common/theme.js';
 import { hasItems } from '../utils/cachedResults.js';
 import ListPlaceholder from './ListPlaceholder.js';
 import LocationBanner from './LocationBanner.js';
@@ -30,9 +30,7 @@ export default function ResultsList({ searchResults, firstDay }) {
     keyboardShouldPersistTaps: 'handled',
     refreshControl: (
       <RefreshControl
-        colors={[colors.accentText]}
-        progressBackgroundColor={colors.surfaceRaised}
-        tintColor={colors.muted}
+        {...REFRESH_CONTROL_COLORS}
         refreshing={isRefreshing}
         onRefresh={handleRefresh}
       />

@@ -42,7 +42,7 @@ export async function captureExploreFilters(scene) {
   await pressButton(scene, 'explore.filters.title');
   await toggleCheckbox(scene, 'common.categories.music');
   await toggleCheckbox(scene, 'common.categories.culture');
-  await capture('explore-filters');
+  await captureSheet(scene, 'explore-filters');
 
   await page.getByText(t('explore.filters.chooseDates')).click();
   await pressButton(scene, 'explore.calendar.nextMonth');
