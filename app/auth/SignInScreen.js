@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import Screen from '../common/components/Screen.js';
@@ -14,7 +13,6 @@ import useSignInFlow from './hooks/useSignInFlow.js';
 
 /** Open it through useMemberAction. It runs `route.params.pendingAction` once the user is in. */
 export default function SignInScreen({ route }) {
-  const { t } = useTranslation();
   const { pendingAction } = route.params;
   const flow = useSignInFlow(pendingAction);
   const { mode, pendingMethod, failure, changeMode } = flow;
@@ -26,10 +24,7 @@ export default function SignInScreen({ route }) {
     <Screen exitButton={isSignIn ? 'close' : 'back'} onExit={handleBack}>
       {/* Each mode gets new inputs, which password managers need to tell the forms apart. */}
       <ScreenScrollView key={mode} contentContainerStyle={styles.content}>
-        <AuthHeading
-          title={t(`auth.${mode}.title`)}
-          message={t(isSignIn ? `auth.reasons.${pendingAction.type}` : `auth.${mode}.message`)}
-        />
+        <AuthHeading mode={mode} pendingAction={pendingAction} />
         {isSignIn && <AuthNotices resetEmail={flow.resetEmail} pendingLink={flow.pendingLink} />}
         {isSignIn && (
           <ProviderButtons

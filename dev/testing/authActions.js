@@ -8,7 +8,7 @@ export async function openSignIn() {
 }
 
 export function waitUntilSignInCloses() {
-  return waitFor(() => expect(screen.queryAllByLabelText('Password')).toHaveLength(0));
+  return waitFor(() => expect(screen.queryByLabelText('Password')).not.toBeOnTheScreen());
 }
 
 /** Fills and submits the open sign-in form, without waiting for the result. */

@@ -13,7 +13,7 @@ export default function Avatar({ displayName }) {
           {getInitials(displayName)}
         </AppText>
       ) : (
-        <Icon name="person" size={26} color={colors.accentText} />
+        <Icon name="person" size={22} color={colors.accentText} />
       )}
     </View>
   );
@@ -21,8 +21,8 @@ export default function Avatar({ displayName }) {
 
 const styles = StyleSheet.create({
   avatar: {
-    width: 56,
-    height: 56,
+    width: 48,
+    height: 48,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,

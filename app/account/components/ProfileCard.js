@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../common/components/AppText.js';
 import Badge from '../../common/components/Badge.js';
-import Card from '../../common/components/Card.js';
 import IconButton from '../../common/components/IconButton.js';
+import ListGroup from '../../common/components/ListGroup.js';
 import Skeleton from '../../common/components/Skeleton.js';
 import SkeletonBlock from '../../common/components/SkeletonBlock.js';
 import { colors, spacing } from '../../common/theme.js';
@@ -18,47 +18,50 @@ export default function ProfileCard({ email, isEmailVerified, isLoading }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const displayName = useDisplayName();
-  const isEmailHidden = email.endsWith(APPLE_RELAY_DOMAIN);
+  const badgeKey = email.endsWith(APPLE_RELAY_DOMAIN) ? 'emailHidden' : 'emailVerified';
 
   return (
-    <Card style={styles.card}>
-      <Avatar displayName={displayName} />
-      <View style={styles.texts}>
+    <ListGroup>
+      <View style={styles.nameRow}>
+        <Avatar displayName={displayName} />
         {isLoading && !displayName ? (
-          <Skeleton>
+          <Skeleton style={styles.name}>
             <SkeletonBlock width="60%" height={24} />
           </Skeleton>
         ) : (
-          <AppText variant="section">{displayName || t('account.profile.unnamed')}</AppText>
+          <AppText variant="section" numberOfLines={2} style={styles.name}>
+            {displayName || t('account.profile.unnamed')}
+          </AppText>
         )}
-        <AppText variant="small" color={colors.muted} selectable>
-          {email}
-        </AppText>
-        {isEmailVerified && (
-          <Badge
-            tone="success"
-            label={t(
-              isEmailHidden ? 'account.profile.emailHidden' : 'account.profile.emailVerified',
-            )}
-          />
-        )}
+        <IconButton
+          icon="pencil"
+          label={t('account.profile.editName')}
+          color={colors.muted}
+          onPress={() => navigation.navigate('DisplayName')}
+        />
       </View>
-      <IconButton
-        icon="pencil"
-        label={t('account.profile.editName')}
-        color={colors.muted}
-        onPress={() => navigation.navigate('DisplayName')}
-      />
-    </Card>
+      {email !== '' && (
+        <View style={styles.emailRow}>
+          <AppText variant="small" color={colors.textBody} style={styles.email}>
+            {email}
+          </AppText>
+          {isEmailVerified && <Badge tone="success" label={t(`account.profile.${badgeKey}`)} />}
+        </View>
+      )}
+    </ListGroup>
   );
 }
 
+const row = {
+  flexDirection: 'row',
+  alignItems: 'center',
+  paddingHorizontal: spacing.lg,
+  paddingVertical: spacing.md,
+};
+
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    padding: spacing.lg,
-    paddingRight: spacing.xs,
-  },
-  texts: { flex: 1, gap: spacing.xs, marginLeft: spacing.md },
+  nameRow: { ...row, paddingRight: spacing.xs },
+  name: { flex: 1, minWidth: 0, marginLeft: spacing.md },
+  emailRow: { ...row, flexWrap: 'wrap', justifyContent: 'space-between', gap: spacing.sm },
+  email: { maxWidth: '100%' },
 });

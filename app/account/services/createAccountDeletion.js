@@ -12,26 +12,22 @@ function findAppleSubject({ providerData }) {
  * the server confirms the deletion, and to false if the user cancels Apple's confirmation.
  */
 export function createAccountDeletion(services) {
-  const { session, identityProviders, requestTimeoutMs } = services;
+  const { apiClient, session, identityProviders, requestTimeoutMs } = services;
   let revokedAppleSubject = null;
   let lastIdToken = null;
 
-  // The session lapses when the account is gone. Only the server can tell that from a revoked
-  // session, and it does so by the last token that it was sent.
-  const apiClient = createApiClient({
-    ...services,
-    session: {
-      expire: session.expire,
-      async getIdToken(options) {
-        try {
-          lastIdToken = await session.getIdToken(options);
-        } catch (error) {
-          if (error.status !== 401 || !lastIdToken) throw error;
-        }
-        return lastIdToken;
-      },
-    },
-  });
+  async function requestDeletion() {
+    try {
+      lastIdToken = await runWithTimeout(requestTimeoutMs, () => session.getIdToken());
+      await apiClient.callAsMember('deleteAccount');
+    } catch (error) {
+      if (error.status !== 401 || !lastIdToken) throw error;
+      // The session also lapses when an earlier call has deleted the account. Given the last token,
+      // the server answers 200 in that case, and 401 if the session was only revoked.
+      const lapsedSession = { getCachedIdToken: () => lastIdToken };
+      await createApiClient({ ...services, session: lapsedSession }).callPublic('deleteAccount');
+    }
+  }
 
   /** Revocation needs a fresh authorisation code. Returns false if the user cancels. */
   async function revokeAppleTokens() {
@@ -54,7 +50,7 @@ export function createAccountDeletion(services) {
 
   return async function deleteAccount() {
     if (session.store.getState().user && !(await revokeAppleTokens())) return false;
-    await apiClient.callAsMember('deleteAccount');
+    await requestDeletion();
     await session.signOut();
     return true;
   };

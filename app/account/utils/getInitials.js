@@ -1,5 +1,6 @@
-/** Returns the first letters of the first two words, in upper case. */
+/** Returns the first letters of the first and the last word, in upper case. */
 export function getInitials(displayName) {
-  const words = displayName.split(/\s+/).filter(Boolean).slice(0, 2);
+  const [firstWord, ...otherWords] = displayName.trim().split(/\s+/);
+  const words = [firstWord, otherWords.at(-1)].filter(Boolean);
   return words.map((word) => [...word][0].toUpperCase()).join('');
 }

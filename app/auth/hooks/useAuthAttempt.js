@@ -16,8 +16,8 @@ export default function useAuthAttempt(form) {
   useEffect(() => () => controllerRef.current?.abort(), []);
 
   function showFailure(error, method) {
-    if (!error.code) console.error(`Authentication by ${method} failed`, error);
-    const { field, errorKey, ...description } = describeAuthFailure(error, method);
+    const { field, errorKey, isUnexpected, ...description } = describeAuthFailure(error, method);
+    if (isUnexpected) console.warn(`Authentication by ${method} failed`, error);
     if (field) form.setError(field, { message: errorKey }, { shouldFocus: true });
     else setFailure({ method, ...description });
   }

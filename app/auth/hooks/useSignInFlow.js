@@ -38,9 +38,10 @@ export default function useSignInFlow(pendingAction) {
     setMode(nextMode);
   }
 
-  function finishSignIn(user) {
+  function finishSignIn(user, signal) {
     services.account.queueChanges({ language: services.i18n.language });
     if (pendingLink) linkProvider(services, user, pendingLink);
+    if (signal.aborted) return;
     navigation.goBack();
     runPendingAction(pendingAction, { favourites: services.favourites, navigation });
   }
@@ -48,7 +49,7 @@ export default function useSignInFlow(pendingAction) {
   async function submitValues(values, signal) {
     if (mode !== 'reset') {
       const authenticate = mode === 'signUp' ? signUpWithPassword : signInWithPassword;
-      finishSignIn(await authenticate(services, values, signal));
+      finishSignIn(await authenticate(services, values, signal), signal);
       return;
     }
     await requestPasswordReset(services, values.email);
@@ -60,13 +61,21 @@ export default function useSignInFlow(pendingAction) {
   async function submitProvider(providerName, signal) {
     try {
       const user = await signInWithProvider(services, providerName, signal);
-      if (user) finishSignIn(user);
+      if (user) finishSignIn(user, signal);
     } catch (error) {
       const link = getPendingLink(error, providerName);
       if (!link || signal.aborted) throw error;
       changeMode('signIn', { email: link.email });
       setPendingLink(link);
     }
+  }
+
+  const submitForm = form.handleSubmit((values) => {
+    runAttempt('email', (signal) => submitValues(values, signal));
+  });
+
+  function continueWithProvider(providerName) {
+    runAttempt(providerName, (signal) => submitProvider(providerName, signal));
   }
 
   return {
@@ -77,10 +86,7 @@ export default function useSignInFlow(pendingAction) {
     pendingMethod,
     failure,
     changeMode,
-    submitForm: form.handleSubmit((values) =>
-      runAttempt('email', (signal) => submitValues(values, signal)),
-    ),
-    continueWithProvider: (providerName) =>
-      runAttempt(providerName, (signal) => submitProvider(providerName, signal)),
+    submitForm,
+    continueWithProvider,
   };
 }

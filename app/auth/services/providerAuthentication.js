@@ -3,7 +3,7 @@ import { linkWithCredential, OAuthProvider, signInWithCredential } from 'firebas
 
 import { showToast } from '../../common/utils/showToast.js';
 
-/** Returns the signed-in Firebase user, or null if the user cancelled at the provider. */
+/** Returns the signed-in Firebase user, or null if the user cancelled. */
 export async function signInWithProvider(services, providerName, signal) {
   const { auth, session, account, identityProviders } = services;
   const authorisation = await identityProviders[providerName].requestAuthorisation(services);
@@ -15,8 +15,10 @@ export async function signInWithProvider(services, providerName, signal) {
     const displayName = authorisation.displayName.slice(0, LIMITS.displayNameLength.max);
     account.store.setState({ providerProfile: { subject, displayName } });
   }
-  const { providerProfile } = account.store.getState();
+  if (signal.aborted) return null;
 
+  // Read first, because starting the session can clear the store of a previous user.
+  const { providerProfile } = account.store.getState();
   const user = await session.signIn(() => signInWithCredential(auth, credential), signal);
   if (providerProfile?.subject === subject) {
     if (!user.displayName) account.queueChanges({ displayName: providerProfile.displayName });

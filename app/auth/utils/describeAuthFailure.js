@@ -18,13 +18,16 @@ const GENERAL_FAILURES = {
 
 /**
  * Returns `{ field, errorKey }` for an error that belongs to an input, and
- * `{ messageKey, canRetry }` for any other.
+ * `{ messageKey, canRetry, isUnexpected? }` for any other.
  *
  * @param {'email' | 'google' | 'apple'} method
  */
 export function describeAuthFailure(error, method) {
   if (GENERAL_FAILURES[error.code]) return GENERAL_FAILURES[error.code];
-  if (method !== 'email') return { messageKey: `auth.errors.${method}Refused`, canRetry: false };
+  if (method !== 'email') {
+    const isUnexpected = error.code !== 'oauth_failed';
+    return { messageKey: `auth.errors.${method}Refused`, canRetry: false, isUnexpected };
+  }
   if (isWrongCredentialsError(error)) return { field: 'password', errorKey: 'wrongCredentials' };
-  return FIELD_FAILURES[error.code] ?? GENERAL_FAILURES.internal;
+  return FIELD_FAILURES[error.code] ?? { ...GENERAL_FAILURES.internal, isUnexpected: true };
 }
