@@ -9,6 +9,7 @@ import useServices from '../common/hooks/useServices.js';
 import ActivityFormScreen from './ActivityFormScreen.js';
 import ActivityLocationScreen from './ActivityLocationScreen.js';
 import useEditor from './hooks/useEditor.js';
+import TakenDownScreen from './TakenDownScreen.js';
 import TranslationEditorScreen from './TranslationEditorScreen.js';
 
 const Stack = createNativeStackNavigator();
@@ -21,6 +22,7 @@ const SCREENS = {
 
 function EditorStack({ routeParams, userId }) {
   const editor = useEditor(routeParams, userId);
+  if (editor.activity?.isTakenDown) return <TakenDownScreen editor={editor} />;
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       {Object.entries(SCREENS).map(([name, EditorScreen]) => (

@@ -10,7 +10,6 @@ import AboutSection from './components/AboutSection.js';
 import ConfirmDialog from './components/ConfirmDialog.js';
 import ConflictDialog from './components/ConflictDialog.js';
 import EditorFooter from './components/EditorFooter.js';
-import EditorNotices from './components/EditorNotices.js';
 import { FieldAnchorContext } from './components/FieldAnchor.js';
 import LanguagesSection from './components/LanguagesSection.js';
 import LinkSection from './components/LinkSection.js';
@@ -18,6 +17,7 @@ import LocationSection from './components/LocationSection.js';
 import PhotoSection from './components/PhotoSection.js';
 import PriceSection from './components/PriceSection.js';
 import RemovalButtons from './components/RemovalButtons.js';
+import RestoredBanner from './components/RestoredBanner.js';
 import ScheduleSection from './components/ScheduleSection.js';
 import StatusBadge from './components/StatusBadge.js';
 import useEditorActions from './hooks/useEditorActions.js';
@@ -61,7 +61,7 @@ export default function ActivityFormScreen({ editor }) {
           style={[styles.sections, actions.activeRequest && styles.locked]}
         >
           <FieldAnchorContext value={anchors}>
-            <EditorNotices editor={editor} onDiscard={() => setActionToConfirm('discard')} />
+            <RestoredBanner editor={editor} onDiscard={() => setActionToConfirm('discard')} />
             {mode === 'duplicate' && <ScheduleSection editor={editor} />}
             <PhotoSection photo={photo} />
             <AboutSection editor={editor} />

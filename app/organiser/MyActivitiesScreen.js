@@ -12,11 +12,26 @@ import SignInButton from './components/SignInButton.js';
 import StatusFilter from './components/StatusFilter.js';
 import useOpenEditor from './hooks/useOpenEditor.js';
 
-export default function MyActivitiesScreen() {
+function FilteredList({ userId }) {
+  const [statusFilter, setStatusFilter] = useState('all');
+  return (
+    <>
+      <StatusFilter value={statusFilter} onChange={setStatusFilter} />
+      <OwnActivityList
+        key={statusFilter}
+        userId={userId}
+        statusFilter={statusFilter}
+        onShowAll={() => setStatusFilter('all')}
+      />
+    </>
+  );
+}
+
+/** A new param `createdActivityId` resets the filter and the scroll, so that its row is in view. */
+export default function MyActivitiesScreen({ route }) {
   const { t } = useTranslation();
   const user = useSessionUser();
   const { createActivity } = useOpenEditor();
-  const [statusFilter, setStatusFilter] = useState('all');
 
   const createButton = user && (
     <IconButton
@@ -30,15 +45,7 @@ export default function MyActivitiesScreen() {
   return (
     <Screen title={t('organiser.list.title')} exitButton="back" actions={createButton}>
       {user ? (
-        <>
-          <StatusFilter value={statusFilter} onChange={setStatusFilter} />
-          <OwnActivityList
-            key={statusFilter}
-            userId={user.id}
-            statusFilter={statusFilter}
-            onShowAll={() => setStatusFilter('all')}
-          />
-        </>
+        <FilteredList key={route.params?.createdActivityId} userId={user.id} />
       ) : (
         <EmptyState icon="lock-closed-outline" tone="neutral" title={t('organiser.list.signedOut')}>
           <SignInButton />

@@ -150,6 +150,22 @@ test('the translation editor has a tab for each other language, beside the origi
   expect(translations).toEqual({ en: { title: 'Concert in the square', description: '' } });
 });
 
+test('a translation that is too long is kept, and blocks saving until it is shortened', async () => {
+  await launchEditor(await storeActivity());
+  await pressButton(/^Translations/);
+  await fillField('Title · Español', 'a'.repeat(121));
+  await pressButton('Done');
+  await pressButton('Save changes');
+  await screen.findByText('A translation is too long.');
+
+  await pressButton(/^Translations/);
+  await screen.findByText('Use 3 to 120 characters.');
+  await fillField('Title · Español', 'Concierto');
+  await pressButton('Done');
+
+  expect(screen.queryByText('A translation is too long.')).not.toBeOnTheScreen();
+});
+
 describe('after another phone changed the activity', () => {
   async function saveOverChange(routeName) {
     const activity = await storeActivity();

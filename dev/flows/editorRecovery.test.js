@@ -1,5 +1,5 @@
 import { LIMITS } from '@cercavila/functions/domain';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { signInWithEmail } from '../testing/authActions.js';
@@ -30,6 +30,10 @@ async function startDraft() {
 async function expectDraftToSaveWithPhoto() {
   await submitActivity('Save draft');
   expect(await listActivities()).toMatchObject([{ title: TITLE, photo: { width: 640 } }]);
+}
+
+function getFirstUploadId() {
+  return phone.network.getRequests('uploadPhoto')[0].url.split('id=')[1];
 }
 
 function expectNoUnsavedWork() {
@@ -76,10 +80,24 @@ describe('photo', () => {
     expect(phone.network.getRequests('uploadPhoto')).toHaveLength(2);
   });
 
+  test('a replaced photo is deleted from the phone and the server', async () => {
+    await startDraft();
+    await attachPhoto(phone, 'sidewaysJpeg');
+    const id = getFirstUploadId();
+
+    await pickPhoto(phone, 'jpeg');
+
+    await waitFor(async () =>
+      expect((await fetch(`${backend.baseUrl}/photos/${id}`)).status).toBe(404),
+    );
+    expect(phone.dependencies.fileSystem.listDocuments()).toHaveLength(1);
+    await expectDraftToSaveWithPhoto();
+  });
+
   test('an upload that the server removed is sent again on saving', async () => {
     await startDraft();
     await attachPhoto(phone, 'jpeg');
-    const [, id] = phone.network.getRequests('uploadPhoto')[0].url.split('id=');
+    const id = getFirstUploadId();
     await backend.callRoute('deletePhoto', { id }, organiser);
 
     await expectDraftToSaveWithPhoto();
@@ -96,9 +114,7 @@ describe('photo', () => {
     await phone.launchApp();
 
     await waitUntilPhotoSettles();
-    await pressButton('Save draft');
-    await screen.findByText('Draft saved');
-    expect(await listActivities()).toMatchObject([{ title: TITLE, photo: { width: 640 } }]);
+    await expectDraftToSaveWithPhoto();
   });
 });
 

@@ -77,6 +77,29 @@ test('the list loads after Retry, shows each status and filters by it', async ()
   expect(queryCard('Published concert')).toBeNull();
 });
 
+test('a duplicate of a past activity is published in three presses, and shown', async () => {
+  await flow.storeActivity({ title: 'Mercat', startAt: '2026-12-05T08:00:00Z' });
+  await flow.launchMyActivities();
+  await pressControl('radio', 'Past');
+
+  await pressButton('Duplicate Mercat');
+  await pressButton('Repeat on Sat 16 Jan at 09:00');
+  await submitActivity('Publish');
+
+  expect(await findOwnActivity('Mercat', 'Published')).toBeOnTheScreen();
+});
+
+test('a taken-down activity can only be deleted', async () => {
+  await flow.launchEditor(await flow.storeActivity({ status: 'unpublished', isTakenDown: true }));
+  await screen.findByText(/^Our moderators took this activity down/);
+  expect(screen.queryByLabelText('Title')).toBeNull();
+
+  await pressButton('Delete activity');
+  await submitActivity('Delete');
+
+  expect(await flow.listActivities()).toEqual([]);
+});
+
 test('a long list renders a window of one page, and loads the next at its end', async () => {
   await backend.createPublishedActivities(Array(60).fill({ organiserId: organiser.id }));
   await flow.launchMyActivities();

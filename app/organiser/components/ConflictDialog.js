@@ -29,11 +29,7 @@ export default function ConflictDialog({ values, actions }) {
   );
 
   return (
-    <Dialog
-      title={t('organiser.conflict.title')}
-      message={t('organiser.conflict.message')}
-      onDismiss={actions.dismissConflict}
-    >
+    <Dialog title={t('organiser.conflict.title')} onDismiss={actions.dismissConflict}>
       <Card style={styles.version}>
         <AppText variant="caption" color={colors.muted}>
           {t('organiser.conflict.savedAt', { day: formatDay(day, context), time })}

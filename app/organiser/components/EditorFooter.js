@@ -31,7 +31,7 @@ export default function EditorFooter({ activity, actions, isConvertingPhoto }) {
       <EditorButtons
         status={activity?.status}
         actions={actions}
-        disabled={!isOnline || isConvertingPhoto || activity?.isTakenDown}
+        disabled={!isOnline || isConvertingPhoto}
       />
     </ScreenFooter>
   );

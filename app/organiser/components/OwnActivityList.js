@@ -8,7 +8,7 @@ import ErrorBanner from '../../common/components/ErrorBanner.js';
 import ScreenScrollView from '../../common/components/ScreenScrollView.js';
 import useIsOnline from '../../common/hooks/useIsOnline.js';
 import useServices from '../../common/hooks/useServices.js';
-import { colors, spacing } from '../../common/theme.js';
+import { REFRESH_CONTROL_COLORS, spacing } from '../../common/theme.js';
 import useOwnActivities from '../hooks/useOwnActivities.js';
 import { getBadgeStatus } from '../utils/getBadgeStatus.js';
 import OwnActivitiesPlaceholder from './OwnActivitiesPlaceholder.js';
@@ -74,7 +74,7 @@ export default function OwnActivityList({ userId, statusFilter, onShowAll }) {
       refreshControl={
         <RefreshControl
           refreshing={list.isRefreshing}
-          tintColor={colors.muted}
+          {...REFRESH_CONTROL_COLORS}
           onRefresh={list.refresh}
         />
       }

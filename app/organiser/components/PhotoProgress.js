@@ -15,15 +15,17 @@ export default function PhotoProgress({ step }) {
 
   return (
     <View accessible role="progressbar" aria-label={label} style={styles.overlay}>
-      <ActivityIndicator aria-hidden color={colors.text} />
-      <AppText variant="label">{label}</AppText>
-      <View style={styles.track}>
-        {STEPS.map((name, index) => (
-          <View
-            key={name}
-            style={[styles.segment, index <= STEPS.indexOf(step) && styles.active]}
-          />
-        ))}
+      <View style={styles.panel}>
+        <ActivityIndicator aria-hidden color={colors.text} />
+        <AppText variant="label">{label}</AppText>
+        <View style={styles.track}>
+          {STEPS.map((name, index) => (
+            <View
+              key={name}
+              style={[styles.segment, index <= STEPS.indexOf(step) && styles.active]}
+            />
+          ))}
+        </View>
       </View>
     </View>
   );
@@ -34,8 +36,14 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.md,
     backgroundColor: colors.scrim,
+  },
+  panel: {
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.lg,
+    borderRadius: radii.control,
+    backgroundColor: colors.surface,
   },
   track: { flexDirection: 'row', gap: spacing.xs },
   segment: {

@@ -16,19 +16,26 @@ const SOURCE_ICONS = { library: 'images-outline', camera: 'camera-outline' };
 export default function PhotoSection({ photo }) {
   const { t } = useTranslation();
   const { uri, step } = photo;
-  const sourceButtons = (
-    <ButtonRow>
-      {Object.entries(SOURCE_ICONS).map(([source, icon]) => (
-        <Button
-          key={source}
-          label={t(`organiser.photo.${source}`)}
-          icon={icon}
-          variant="secondary"
-          disabled={step === 'converting'}
-          onPress={() => photo.pickPhoto(source)}
-        />
-      ))}
-    </ButtonRow>
+  const controls = (
+    <View style={styles.section}>
+      <PhotoErrorBanner
+        pickError={photo.pickError}
+        uploadError={photo.uploadError}
+        onRetry={photo.retryUpload}
+      />
+      <ButtonRow>
+        {Object.entries(SOURCE_ICONS).map(([source, icon]) => (
+          <Button
+            key={source}
+            label={t(`organiser.photo.${source}`)}
+            icon={icon}
+            variant="secondary"
+            disabled={step === 'converting'}
+            onPress={() => photo.pickPhoto(source)}
+          />
+        ))}
+      </ButtonRow>
+    </View>
   );
 
   return (
@@ -36,7 +43,7 @@ export default function PhotoSection({ photo }) {
       {uri || step ? (
         <>
           <PhotoPreview uri={uri} step={step} onRemove={photo.removePhoto} />
-          {sourceButtons}
+          {controls}
         </>
       ) : (
         <Card style={styles.placeholder}>
@@ -44,20 +51,15 @@ export default function PhotoSection({ photo }) {
           <AppText variant="cardTitle" style={styles.prompt}>
             {t('organiser.photo.add')}
           </AppText>
-          {sourceButtons}
+          {controls}
         </Card>
       )}
-      <PhotoErrorBanner
-        pickError={photo.pickError}
-        uploadError={photo.uploadError}
-        onRetry={photo.retryUpload}
-      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  section: { gap: spacing.sm },
+  section: { alignSelf: 'stretch', gap: spacing.sm },
   placeholder: { alignItems: 'center', gap: spacing.sm, padding: spacing.lg },
   prompt: { marginBottom: spacing.sm, textAlign: 'center' },
 });

@@ -15,7 +15,14 @@ export default function PriceSection({ editor: { form, setValues } }) {
         value={isFree}
         onValueChange={(value) => setValues({ isFree: value })}
       />
-      {!isFree && <EditorTextField control={form.control} name="priceEur" inputMode="decimal" />}
+      {!isFree && (
+        <EditorTextField
+          control={form.control}
+          name="priceEur"
+          inputMode="decimal"
+          returnKeyType="done"
+        />
+      )}
     </Section>
   );
 }

@@ -12,6 +12,7 @@ import {
   toDuplicateValues,
   toFormValues,
 } from '../utils/formValues.js';
+import { popToMyActivities } from '../utils/popToMyActivities.js';
 import useActivityForm from './useActivityForm.js';
 
 function getInitialState({ activity = null, sourceActivity }, entry, language) {
@@ -77,12 +78,13 @@ export default function useEditor(routeParams, userId) {
     form.reset(toFormValues(storedActivity, language));
   }
 
-  /** Drops the unsaved work and leaves. Going back keeps it. */
-  function close() {
+  /** Drops the unsaved work and leaves, after a save, a deletion or Discard. Going back keeps it. */
+  function close(savedActivity) {
     if (isClosedRef.current) return;
     isClosedRef.current = true;
     unsavedWork.removeEntry(id);
-    navigation.goBack();
+    if (savedActivity && !activity) popToMyActivities(navigation, { createdActivityId: id });
+    else navigation.goBack();
   }
 
   return {

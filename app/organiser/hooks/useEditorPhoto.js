@@ -1,3 +1,4 @@
+import { ApiError } from '@cercavila/functions/domain';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -7,13 +8,18 @@ import useServices from '../../common/hooks/useServices.js';
 import { isTransientError } from '../../common/services/createApiClient.js';
 import { createLocalPhoto } from '../services/createLocalPhoto.js';
 import { getPhotoUploadQuery, isNewPhoto } from '../services/photoUpload.js';
-import { getPendingImage, pickImage } from '../services/pickImage.js';
+import { getPendingImage, PermissionError, pickImage } from '../services/pickImage.js';
 
 /** If this call does not arrive, the server deletes the unattached upload after 7 days. */
 function removeUpload(photoStore, photoId) {
   photoStore.remove(photoId).catch((error) => {
     if (!isTransientError(error)) console.warn(`Failed to remove photo ${photoId}`, error);
   });
+}
+
+function logUnexpectedError(error) {
+  if (error instanceof ApiError || error instanceof PermissionError) return;
+  console.error('Failed to attach the image', error);
 }
 
 function getPhotoUri(fileSystem, photo, uploadedPhoto) {
@@ -45,6 +51,7 @@ export default function useEditorPhoto({ id, userId, routeParams, form, setValue
       const image = await getImage().finally(() => unsavedWork.setPickerSession(null));
       if (image) replacePhoto(await createLocalPhoto(services, image));
     },
+    onError: logUnexpectedError,
   });
 
   function pickPhoto(source) {

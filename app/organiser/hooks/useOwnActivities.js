@@ -1,5 +1,5 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
 import useServices from '../../common/hooks/useServices.js';
 import { getOwnActivitiesKey, keepFirstPage } from '../services/activityQueries.js';
@@ -14,7 +14,10 @@ function selectActivities({ pages }) {
 export default function useOwnActivities(userId, statusFilter) {
   const { apiClient, queryClient } = useServices();
   const [isRefreshing, setIsRefreshing] = useState(false);
-  const queryKey = [...getOwnActivitiesKey(userId), statusFilter];
+  const queryKey = useMemo(
+    () => [...getOwnActivitiesKey(userId), statusFilter],
+    [statusFilter, userId],
+  );
   const status = statusFilter === 'all' ? null : statusFilter;
   const query = useInfiniteQuery({
     queryKey,
@@ -24,6 +27,14 @@ export default function useOwnActivities(userId, statusFilter) {
     getNextPageParam: (page) => page.nextCursor,
     select: selectActivities,
   });
+
+  // The list opens at its top the next time, so the later pages would be fetched again for nothing.
+  useEffect(
+    () => () => {
+      queryClient.setQueryData(queryKey, keepFirstPage);
+    },
+    [queryClient, queryKey],
+  );
 
   async function refresh() {
     setIsRefreshing(true);

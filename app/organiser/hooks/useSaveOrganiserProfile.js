@@ -7,6 +7,7 @@ import { getAccountQueryKey } from '../../account/utils/getAccountQueryKey.js';
 import useServices from '../../common/hooks/useServices.js';
 import { showToast } from '../../common/utils/showToast.js';
 import { invalidateActivityQueries } from '../services/activityQueries.js';
+import { popToMyActivities } from '../utils/popToMyActivities.js';
 
 /** Returns the mutation that saves the profile and leaves: a new organiser for My activities. */
 export default function useSaveOrganiserProfile({ isNew }) {
@@ -26,8 +27,7 @@ export default function useSaveOrganiserProfile({ isNew }) {
   // An effect, because DiscardChangesGuard must render as inactive before the screen is left.
   useEffect(() => {
     if (!mutation.isSuccess) return;
-    if (isNew)
-      navigation.popTo('Tabs', { screen: 'AccountTab', params: { screen: 'MyActivities' } });
+    if (isNew) popToMyActivities(navigation);
     else navigation.goBack();
   }, [isNew, mutation.isSuccess, navigation]);
 

@@ -3,8 +3,8 @@ import { ApiError, LIMITS } from '@cercavila/functions/domain';
 const QUALITY = 0.8;
 const MIME_TYPES_WITH_ALPHA = ['image/png', 'image/webp', 'image/gif'];
 
-function throwUnreadableError(cause) {
-  throw new ApiError('photo_unreadable', `Failed to decode the image: ${cause.message}`, { cause });
+export function throwUnreadableError(cause) {
+  throw new ApiError('photo_unreadable', `Failed to read the image: ${cause.message}`, { cause });
 }
 
 function assertMinSide({ width, height }) {

@@ -1,3 +1,5 @@
+import { throwUnreadableError } from './createImageConverter.js';
+
 // Without `livePhotos`, iOS returns a live photo as its still image. Quality 1 copies the file as it
 // is, so that it is encoded only once.
 const PICKER_OPTIONS = { mediaTypes: ['images'], quality: 1 };
@@ -24,7 +26,7 @@ export async function pickImage(imagePicker, source) {
 
   const { assets } = await (isCamera
     ? imagePicker.launchCameraAsync(PICKER_OPTIONS)
-    : imagePicker.launchImageLibraryAsync(PICKER_OPTIONS));
+    : imagePicker.launchImageLibraryAsync(PICKER_OPTIONS).catch(throwUnreadableError));
   return assets?.[0] ?? null;
 }
 
