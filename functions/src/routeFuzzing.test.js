@@ -3,9 +3,8 @@ import fc from 'fast-check';
 import { EDGE_TEXTS, EDGE_VALUES } from '../testing/edgeValues.js';
 import { callUploadPhoto, createImage } from '../testing/photoFactories.js';
 import { startTestBackend } from '../testing/startTestBackend.js';
-import { createValidBody } from '../testing/validBodies.js';
+import { ACCEPTING_OAUTH_CONFIG, createValidBody } from '../testing/validBodies.js';
 import { createJsonRoutes } from './createApi.js';
-import { OAUTH_REDIRECT_URL } from './domain/index.js';
 
 const RUN_COUNT = 15;
 
@@ -18,14 +17,7 @@ const valueArbitrary = fc.oneof(
 let backend;
 
 beforeAll(async () => {
-  backend = await startTestBackend({
-    oauthConfig: {
-      googleClientId: 'test-client-id',
-      googleClientSecret: 'test-client-secret',
-      googleTokenUrl: 'data:application/json,{"id_token":"test-id-token"}',
-      appRedirectUrl: OAUTH_REDIRECT_URL,
-    },
-  });
+  backend = await startTestBackend({ oauthConfig: ACCEPTING_OAUTH_CONFIG });
   await backend.createPublishedActivities([{}, { distanceKm: 40 }]);
 });
 afterAll(() => backend.stop());

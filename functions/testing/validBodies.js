@@ -1,9 +1,17 @@
 import { randomUUID } from 'node:crypto';
 
-import { REGION_CENTRE } from '../src/domain/index.js';
+import { OAUTH_REDIRECT_URL, REGION_CENTRE } from '../src/domain/index.js';
 import { createOwnActivity } from './organiserActions.js';
 import { createPhoto } from './photoFactories.js';
 import { buildSearchQuery } from './searchHelpers.js';
+
+/** With this oauthConfig, exchangeGoogleCode accepts any code. */
+export const ACCEPTING_OAUTH_CONFIG = {
+  googleClientId: 'test-client-id',
+  googleClientSecret: 'test-client-secret',
+  googleTokenUrl: 'data:application/json,{"id_token":"test-id-token"}',
+  appRedirectUrl: OAUTH_REDIRECT_URL,
+};
 
 async function createActivityId(backend, organiser, overrides = { shouldPublish: true }) {
   return (await createOwnActivity(backend, organiser, overrides)).id;

@@ -5,7 +5,7 @@ import { LIMITS } from '../limits.js';
 import { latitudeSchema, longitudeSchema, uuidSchema } from './fields.js';
 
 // The day after 9999-12-31, at which a range would end, has no YYYY-MM-DD form.
-const daySchema = z.iso.date().startsWith('2', 'The year must be between 2000 and 2999');
+export const daySchema = z.iso.date().startsWith('2', 'The year must be between 2000 and 2999');
 
 export const searchMarkersSchema = z
   .object({
