@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 import { openBrowserAsync } from 'expo-web-browser';
 import { Linking } from 'react-native';
 
@@ -19,6 +20,7 @@ jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn(async () => ({}
 
 const { backend, phone } = setUpFlow();
 
+const POSTER_FIELDS = { photoId: 'poster', photo: { width: 800, height: 1200, bytes: 1000 } };
 const REMOVED_TITLE = 'This activity is no longer available';
 
 const queryButton = (name) => screen.queryByRole('button', { name });
@@ -80,8 +82,21 @@ describe('content', () => {
     expect(queryButton('Add to calendar')).not.toBeOnTheScreen();
   });
 
+  test('a draft with only a title opens for its organiser, and cannot be shared', async () => {
+    const user = await backend.createOrganiser();
+    const { id } = backend.buildActivityFields();
+    await backend.callRoute('createActivity', { id, title: 'Fira' }, user);
+    await phone.launchApp({ user });
+    await waitFor(() => expect(phone.network.getRequests('/listFavourites')).toHaveLength(1));
+
+    await phone.openUrl(`cercavila://activities/${id}`);
+
+    await expectText('Only you can see this activity. It isn’t published.');
+    expect(queryButton('Share')).not.toBeOnTheScreen();
+  });
+
   test('the photo opens full screen', async () => {
-    await launchIntoDetail({ photoId: 'poster', photo: { width: 800, height: 1200, bytes: 1000 } });
+    await launchIntoDetail(POSTER_FIELDS);
 
     await pressButton('View the photo full screen');
 
@@ -149,6 +164,15 @@ describe('actions', () => {
     await expectText('Saved');
   });
 
+  test('saving the activity caches its photo on disk', async () => {
+    const prefetch = jest.spyOn(Image, 'prefetch');
+    await launchIntoDetail(POSTER_FIELDS, { user: await backend.createMember() });
+
+    await addFavourite('Fira');
+
+    expect(prefetch).toHaveBeenCalledWith(`${backend.baseUrl}/photos/poster`, 'disk');
+  });
+
   test('Share, Add to calendar and the mini map hand the activity to the system', async () => {
     const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
     const { id, lat, lng, startAt } = await launchIntoDetail();
@@ -187,6 +211,18 @@ describe('the original page', () => {
     await pressButton('Close');
 
     expect(await screen.findByRole('heading', { name: 'Fira' })).toBeOnTheScreen();
+  });
+
+  test('hands an e-mail link to the system, and no link to another app', async () => {
+    const openUrl = jest.spyOn(Linking, 'openURL').mockReset().mockResolvedValue(true);
+    await launchIntoDetail({ sourceUrl: 'https://example.cat/fira' });
+    await pressButton('Original page');
+    const webView = await screen.findByText('https://example.cat/fira');
+
+    await fireEventAsync(webView, 'shouldStartLoadWithRequest', { url: 'example-app://open' });
+    await fireEventAsync(webView, 'shouldStartLoadWithRequest', { url: 'mailto:a@example.cat' });
+
+    expect(openUrl.mock.calls).toEqual([['mailto:a@example.cat']]);
   });
 
   test('opens in the system browser if its URL is plain http', async () => {

@@ -124,7 +124,7 @@ test('a queued favourite of an activity deleted meanwhile is dropped, and the re
   await findCard('Fira');
   await phone.setOnline(true);
 
-  await expectText('This activity is no longer available.');
+  await expectText('Couldn’t save “Fira”. This activity is no longer available.');
   await expectTitlesOnServer(user, ['Teatre']);
   expect(queryCard('Fira')).not.toBeOnTheScreen();
 });

@@ -1,5 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 
+import { createI18n } from '@cercavila/app/common/i18n/createI18n.js';
 import { createFavourites } from '@cercavila/app/favourites/services/createFavourites.js';
 import { buildPublishedActivity } from '@cercavila/functions/testing/activityFactories.js';
 import { createFakeClock } from '@cercavila/functions/testing/createFakeClock.js';
@@ -9,6 +10,7 @@ import { createStore } from 'zustand';
 import { createMemoryStorage } from '../fakes/createMemoryStorage.js';
 
 const clock = createFakeClock();
+const i18n = createI18n(createStore(() => ({ selectedLanguage: 'en' })));
 
 export const buildActivity = (id, overrides) =>
   buildPublishedActivity(clock.now(), { id, ...overrides });
@@ -51,7 +53,7 @@ export function setUpFavouritesService() {
       fixture.favourites?.dispose();
       fixture.favourites = createFavourites({
         apiClient: { callAsMember },
-        i18n: { t: (key) => key },
+        i18n,
         clock,
         session,
         storage,

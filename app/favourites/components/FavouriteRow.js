@@ -1,3 +1,4 @@
+import { useRecyclingState } from '@shopify/flash-list';
 import { memo, useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -18,6 +19,7 @@ function FavouriteRow({ entry: { id, activity, isWithdrawn } }) {
   const { t } = useTranslation();
   const { favourites } = useServices();
   const swipeableRef = useRef(null);
+  const [isSwiping, setIsSwiping] = useRecyclingState(false, [id]);
   const CardComponent = isWithdrawn ? WithdrawnCard : ActivityCard;
 
   // FlashList reuses a swiped row for another entry.
@@ -46,10 +48,13 @@ function FavouriteRow({ entry: { id, activity, isWithdrawn } }) {
       overshootRight={false}
       rightThreshold={SWIPE_THRESHOLD}
       renderRightActions={renderRemoveAction}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+      onSwipeableWillClose={() => setIsSwiping(false)}
       onSwipeableOpen={handleRemove}
     >
       <CardComponent
         activity={activity}
+        disabled={isSwiping}
         accessibilityActions={[{ name: 'remove', label: t('favourites.remove') }]}
         onAccessibilityAction={handleRemove}
         onRemoveFavourite={handleRemove}

@@ -1,5 +1,6 @@
 import { getLocalisedText } from '@cercavila/functions/domain';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
@@ -22,10 +23,16 @@ export default function useFavouriteToggle(activity, onRemove) {
     ({ userId, entriesById }) => userId === user?.id && activity.id in entriesById,
   );
 
+  function addFavourite() {
+    // A poster often carries the programme, so a favourite needs it offline too.
+    if (activity.photo) Image.prefetch(activity.photo.url, 'disk');
+    runMemberAction({ type: 'addFavourite', activity });
+  }
+
   function toggleFavourite() {
     impactAsync(ImpactFeedbackStyle.Light);
     if (isFavourite) (onRemove ?? favourites.remove)(activity.id);
-    else runMemberAction({ type: 'addFavourite', activity });
+    else addFavourite();
   }
 
   const { title } = getLocalisedText(activity, i18n.language);

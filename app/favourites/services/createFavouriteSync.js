@@ -35,10 +35,11 @@ export function createFavouriteSync({
   }
 
   function revertChange({ activityId }, error) {
-    cacheStore.setState(({ entriesById }) => ({ entriesById: omitEntry(entriesById, activityId) }));
+    const { entriesById } = cacheStore.getState();
+    cacheStore.setState({ entriesById: omitEntry(entriesById, activityId) });
     // The list brings back a favourite whose removal was rejected.
     isListStale = true;
-    onChangeRejected(error);
+    onChangeRejected(error, entriesById[activityId]?.activity);
   }
 
   async function sendChange(change) {

@@ -1,4 +1,4 @@
-import { ApiError, LIMITS } from '@cercavila/functions/domain';
+import { ApiError, getLocalisedText, LIMITS } from '@cercavila/functions/domain';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 
 import { getErrorMessage } from '../../common/i18n/errorMessages.js';
@@ -13,14 +13,22 @@ import { createFavouriteSync } from './createFavouriteSync.js';
  */
 export function createFavourites({ apiClient, clock, i18n, session, storage }) {
   const { cacheStore, queueStore, setOwner, hydration } = createFavouriteStores({ storage, clock });
-  const showError = (error) => showToast(getErrorMessage(i18n.t, error), { tone: 'danger' });
   const sync = createFavouriteSync({
     apiClient,
     session,
     cacheStore,
     queueStore,
-    onChangeRejected: showError,
+    onChangeRejected: showRejection,
   });
+
+  /** A rejection can arrive long after the change, so it names addedActivity. A removal has none. */
+  function showRejection(error, addedActivity) {
+    const reason = getErrorMessage(i18n.t, error);
+    const title = addedActivity && getLocalisedText(addedActivity, i18n.language).title;
+    showToast(title ? i18n.t('favourites.notSaved', { title, reason }) : reason, {
+      tone: 'danger',
+    });
+  }
 
   /** Only the last change of an activity matters, so it replaces the earlier one in the queue. */
   function applyChange(change, entriesById) {
@@ -38,7 +46,7 @@ export function createFavourites({ apiClient, clock, i18n, session, storage }) {
       [activity.id]: createEntry(activity),
     };
     if (Object.keys(entriesById).length > LIMITS.maxFavouritesPerMember) {
-      showError(new ApiError('favourite_limit', 'maxFavouritesPerMember is reached'));
+      showRejection(new ApiError('favourite_limit', 'maxFavouritesPerMember is reached'), activity);
       return;
     }
     applyChange({ activityId: activity.id, isFavourite: true }, entriesById);

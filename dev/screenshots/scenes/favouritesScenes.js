@@ -25,8 +25,6 @@ export async function captureFavourites(scene) {
   await page.mouse.down();
   await page.mouse.move(x + width - 170, y + 30, { steps: 10 });
   await capture('favourites-swipe');
-  // A browser turns a release over the card into a click.
-  await page.mouse.move(x + width - 170, y - 20);
   await page.mouse.up();
   await page.getByText(t('favourites.removed')).waitFor();
   await capture('favourites-removed');
