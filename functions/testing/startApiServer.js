@@ -12,15 +12,15 @@ const parserOptions = {
   },
 };
 
-/** Adds to pendingHandlers a promise that resolves when the handler ends, also after an abort. */
+/** Adds to pendingHandlers a promise that resolves when the handler responds, also after an abort. */
 function trackHandlers(pendingHandlers) {
   return (request, response, next) => {
-    const endResponse = response.end.bind(response);
+    const writeHead = response.writeHead.bind(response);
     const completion = new Promise((resolve) => {
-      response.end = (...args) => {
+      response.writeHead = (...args) => {
         pendingHandlers.delete(completion);
         resolve();
-        return endResponse(...args);
+        return writeHead(...args);
       };
     });
     pendingHandlers.add(completion);

@@ -1,5 +1,6 @@
 import { TestEnvironment } from 'jest-environment-node';
 
+import './disableKeepAlive.js';
 import { withTimeZone } from './withTimeZone.js';
 
 export default withTimeZone(TestEnvironment);

@@ -1,5 +1,6 @@
 import ReactNativeEnvironment from '@react-native/jest-preset/jest/react-native-env.js';
 
+import './disableKeepAlive.js';
 import { withTimeZone } from './withTimeZone.js';
 
 /**
