@@ -1,0 +1,66 @@
+import Supercluster from 'supercluster';
+
+import { getCoordinatesAtOffset, TILE_POINTS } from './projection.js';
+import { getMaxZoom, MAX_ZOOM, MIN_ZOOM } from './tileSet.js';
+
+const CLUSTER_RADIUS_POINTS = 44;
+// Two levels spread a cluster over about the width of a phone.
+const ZOOM_STEP = 2;
+
+function toFeature({ lat, lng }, itemIndex) {
+  return {
+    type: 'Feature',
+    properties: { itemIndex },
+    geometry: { type: 'Point', coordinates: [lng, lat] },
+  };
+}
+
+/** Extends half a viewport beyond each edge, so that a pan finds its markers already drawn. */
+function getBoundingBox(viewport) {
+  const southWest = getCoordinatesAtOffset(viewport, { x: -viewport.width, y: viewport.height });
+  const northEast = getCoordinatesAtOffset(viewport, { x: viewport.width, y: -viewport.height });
+  return [southWest.lng, southWest.lat, northEast.lng, northEast.lat];
+}
+
+/**
+ * Returns `getClusters(viewport)`. A cluster is `{ id, lat, lng, items, expansionZoom }`: one or
+ * more items in their original order, and a zoom that splits them, or null if none is permitted.
+ * @param {{ id: string, lat: number, lng: number }[]} items
+ */
+export function createClusterIndex(items) {
+  const index = new Supercluster({
+    radius: CLUSTER_RADIUS_POINTS,
+    extent: TILE_POINTS,
+    minZoom: MIN_ZOOM,
+    maxZoom: MAX_ZOOM,
+  }).load(items.map(toFeature));
+
+  function getExpansionZoom(clusterId, coordinates, zoom) {
+    const splitZoom = index.getClusterExpansionZoom(clusterId);
+    const maxZoom = getMaxZoom(coordinates);
+    return splitZoom > maxZoom ? null : Math.min(Math.max(splitZoom, zoom + ZOOM_STEP), maxZoom);
+  }
+
+  function toCluster(feature, zoom) {
+    const [lng, lat] = feature.geometry.coordinates;
+    const isCluster = feature.properties.cluster;
+    const clusterItems = (isCluster ? index.getLeaves(feature.id, Infinity) : [feature])
+      .map(({ properties }) => properties.itemIndex)
+      .sort((first, second) => first - second)
+      .map((itemIndex) => items[itemIndex]);
+    return {
+      id: `${clusterItems[0].id}+${clusterItems.length}`,
+      lat,
+      lng,
+      items: clusterItems,
+      expansionZoom: isCluster ? getExpansionZoom(feature.id, { lat, lng }, zoom) : null,
+    };
+  }
+
+  return function getClusters(viewport) {
+    const zoom = Math.round(viewport.zoom);
+    return index
+      .getClusters(getBoundingBox(viewport), zoom)
+      .map((feature) => toCluster(feature, zoom));
+  };
+}
