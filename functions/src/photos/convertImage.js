@@ -1,3 +1,4 @@
+import { createSerialQueue } from '../createSerialQueue.js';
 import { ApiError, LIMITS } from '../domain/index.js';
 
 // JPEG, PNG, GIF and WEBP. sharp also parses SVG and TIFF, which no upload should reach.
@@ -7,6 +8,10 @@ const JPEG_QUALITIES = [80, 70, 60, 45, 30, 15, 5];
 // A card shows a square of 104 points, on screens of up to 3 pixels a point.
 const THUMBNAIL_SIDE_PX = 312;
 const MIN_PANORAMA_SIDE_PX = 100;
+
+// One conversion can take 250 MB of an instance's 1 GiB. Several would also occupy every thread of
+// libuv's pool, which compresses the responses of all other routes.
+const enqueueConversion = createSerialQueue();
 
 function throwUnreadableError(cause) {
   const message = 'The body must be an intact JPEG, PNG, GIF or WEBP image';
@@ -49,21 +54,7 @@ async function encodeJpeg(image, maxBytes) {
   throw new ApiError('photo_too_large', `The image does not compress to ${maxBytes} bytes`);
 }
 
-/**
- * Returns `{ width, height, files: { full, thumbnail } }`: upright sRGB JPEGs of the first frame,
- * without metadata. Throws an ApiError if the upload is unreadable, too small or too large.
- */
-export async function convertImage(upload) {
-  if (!SIGNATURE_PATTERN.test(upload.toString('latin1', 0, SIGNATURE_BYTES))) {
-    throwUnreadableError();
-  }
-  // Imported here, so that a cold start for any other route does not load libvips.
-  const { default: sharp } = await import('sharp');
-
-  // metadata() reads the header alone.
-  const header = sharp(upload, { limitInputPixels: false });
-  assertDimensions(await header.metadata().catch(throwUnreadableError));
-
+async function transcodeImage(sharp, upload) {
   const source = sharp(upload, { limitInputPixels: LIMITS.maxPhotoUploadPixels });
   const { data: pixels, info } = await decodePixels(source).catch(throwUnreadableError);
   const { width, height, channels } = info;
@@ -74,4 +65,23 @@ export async function convertImage(upload) {
     encodeJpeg(square, LIMITS.maxThumbnailBytes),
   ]);
   return { width, height, files: { full, thumbnail } };
+}
+
+/**
+ * Returns `{ width, height, files: { full, thumbnail } }`: upright sRGB JPEGs of the first frame,
+ * without metadata. Throws an ApiError if the upload is unreadable, too small or too large.
+ */
+export async function convertImage(upload) {
+  if (!SIGNATURE_PATTERN.test(upload.toString('latin1', 0, SIGNATURE_BYTES))) {
+    throwUnreadableError();
+  }
+  // Imported here, so that a cold start for any other route does not load libvips.
+  const { default: sharp } = await import('sharp');
+  // No upload is decoded twice, so libvips's cache would only retain its pixels.
+  sharp.cache(false);
+
+  // metadata() reads the header alone, so a refusal does not wait in the queue.
+  const header = sharp(upload, { limitInputPixels: false });
+  assertDimensions(await header.metadata().catch(throwUnreadableError));
+  return enqueueConversion(() => transcodeImage(sharp, upload));
 }
