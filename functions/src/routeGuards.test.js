@@ -3,6 +3,9 @@ import { createJsonRoutes } from './createApi.js';
 import { LIMITS } from './domain/index.js';
 import { EMULATOR_PROJECT_ID, getAuthEmulatorUrl } from './emulators.js';
 
+// A 500 is logged.
+jest.mock('firebase-functions/logger');
+
 // deleteAccount verifies the token itself.
 const PUBLIC_ROUTE_NAMES = [
   'deleteAccount',
@@ -91,6 +94,17 @@ test('every member route returns 401 for the token of a deleted account', async 
   );
 
   expect(responses.map(({ status }) => status)).toEqual(memberRouteNames.map(() => 401));
+});
+
+// The emulator's tokens need no keys, so these are the errors of the Admin SDK's source.
+test.each([
+  'Error fetching public keys for Google certs: Service Unavailable',
+  'Error while making request: socket hang up. Error code: ECONNRESET',
+])('a failed key download returns 500, not the 401 that ends a session: %s', async (message) => {
+  const error = Object.assign(new Error(message), { code: 'auth/argument-error' });
+  jest.spyOn(backend.auth, 'verifyIdToken').mockRejectedValueOnce(error);
+
+  expect(await backend.callRoute('getUser', {}, member)).toMatchObject({ status: 500 });
 });
 
 describe.each(routes)('$name', ({ name }) => {

@@ -9,6 +9,13 @@ const INVALID_TOKEN_CODES = new Set([
   'auth/user-disabled',
   'auth/user-not-found',
 ]);
+// The Admin SDK reports a failed download of Google's public keys as auth/argument-error too. Only
+// the message tells it from a malformed token.
+const KEY_DOWNLOAD_ERROR_PATTERN = /^Error (fetching public keys|while making request)/;
+
+function isInvalidTokenError({ code, message }) {
+  return INVALID_TOKEN_CODES.has(code) && !KEY_DOWNLOAD_ERROR_PATTERN.test(message);
+}
 
 /** Returns the `{ id, email, displayName }` of the request's bearer token, or throws a 401. */
 export async function authenticateRequest(auth, request) {
@@ -20,7 +27,7 @@ export async function authenticateRequest(auth, request) {
     const claims = await auth.verifyIdToken(idToken, true);
     return { id: claims.uid, email: claims.email ?? '', displayName: claims.name ?? '' };
   } catch (error) {
-    if (!INVALID_TOKEN_CODES.has(error.code)) throw error;
+    if (!isInvalidTokenError(error)) throw error;
     throw new ApiError('unauthenticated', `The ID token was refused (${error.code})`, {
       cause: error,
     });
