@@ -4,7 +4,9 @@ import { z } from 'zod';
 import { LANGUAGES } from '../constants.js';
 import { LIMITS } from '../limits.js';
 
-const WEB_URL_PATTERN = /^https?:\/\/[^\s/?#@.]+(\.[^\s/?#@.]+)+([/?#]\S*)?$/i;
+// The host has two labels or more, which can hold accents and the `·` of a .cat domain.
+const WEB_URL_PATTERN =
+  /^https?:\/\/[\p{L}\d_·-]+(\.[\p{L}\d_·-]+)+(:\d{1,5})?([/?#][^\s\p{Cc}]*)?$/iu;
 // Captures a complete pair, so that replacing with $1 removes only lone surrogates.
 const SURROGATE_PATTERN = /([\ud800-\udbff][\udc00-\udfff])|[\ud800-\udfff]/g;
 

@@ -6,6 +6,7 @@ test.each([
   [' HTTPS://Example.cat ', 'https://Example.cat'],
   ['http://example.cat:8080/festa?dia=1#nit', 'http://example.cat:8080/festa?dia=1#nit'],
   ['https://fundació.cat/@colla', 'https://fundació.cat/@colla'],
+  ['https://col·lectiu.cat', 'https://col·lectiu.cat'],
   ['  ', null],
   [undefined, null],
 ])('an optional URL %j parses as %j', (input, expected) => {
@@ -19,6 +20,10 @@ test.each([
   'https://',
   'https://example.cat@example.com',
   'https://example.cat/festa major',
+  'https://www.example,cat',
+  'https://example.cat:festa',
+  'https://example.com\\.example.cat',
+  'https://example.cat/\0',
 ])('webUrlSchema refuses %j', (input) => {
   expect(webUrlSchema.safeParse(input).error.issues).toMatchObject([{ message: 'urlFormat' }]);
 });
