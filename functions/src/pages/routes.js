@@ -14,6 +14,16 @@ function getLanguage(request) {
   return request.acceptsLanguages(LANGUAGES) || DEFAULT_LANGUAGE;
 }
 
+function buildContentSecurityPolicy({ apiBaseUrl }) {
+  return [
+    "default-src 'none'",
+    "base-uri 'none'",
+    "form-action 'none'",
+    "style-src 'unsafe-inline'",
+    `img-src ${apiBaseUrl}/`,
+  ].join('; ');
+}
+
 async function findPublishedActivity(db, idText) {
   const { success, data: activityId } = uuidSchema.safeParse(idText);
   if (!success) return null;
@@ -30,7 +40,8 @@ export function createPageRouter(context) {
     response.vary('Accept-Language').set({
       // A takedown must show at once.
       'Cache-Control': 'no-cache',
-      'Content-Security-Policy': `default-src 'none'; style-src 'unsafe-inline'; img-src ${context.apiBaseUrl}/`,
+      'Content-Security-Policy': buildContentSecurityPolicy(context),
+      'X-Content-Type-Options': 'nosniff',
     });
     response.send(renderLayout(buildPage(pageContext), pageContext));
   }

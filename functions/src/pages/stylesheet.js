@@ -1,5 +1,6 @@
 import { COLORS } from './brand.generated.js';
 
+// The `html` tag escapes this text, so it must not contain quotes, `&`, `<` or `>`.
 export const STYLESHEET = `
 :root { color-scheme: dark; }
 * { box-sizing: border-box; margin: 0; }

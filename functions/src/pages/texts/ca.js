@@ -71,7 +71,7 @@ export default {
         {
           heading: 'Quan cerques',
           blocks: [
-            'L’aplicació envia els filtres i el centre de la cerca, que és la teva posició si ho permets. Els fem servir per respondre i no els desem. Els servidors registren l’adreça IP, l’hora i l’adreça de cada petició durant 30 dies, pel nostre interès legítim a mantenir el servei segur.',
+            'L’aplicació envia els filtres, els organitzadors que has amagat i el centre de la cerca, que és la teva posició si ho permets. Els fem servir per respondre i no els desem. Els servidors registren l’adreça IP, l’hora i l’adreça de cada petició durant 30 dies, pel nostre interès legítim a mantenir el servei segur.',
           ],
         },
         {
@@ -90,7 +90,7 @@ export default {
         {
           heading: 'Què és públic',
           blocks: [
-            'El teu nom d’organitzador i les activitats que publiques, amb les fotos. De les fotos n’eliminem la ubicació i les dades de la càmera. La teva adreça electrònica i els teus preferits no es mostren mai a ningú més.',
+            'El teu nom d’organitzador i les activitats que publiques, amb les fotos. Qui tingui l’enllaç d’una foto la pot obrir, encara que no l’hagis publicada. De les fotos n’eliminem la ubicació i les dades de la càmera. La teva adreça electrònica i els teus preferits no es mostren mai a ningú més.',
           ],
         },
         {

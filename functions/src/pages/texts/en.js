@@ -71,7 +71,7 @@ export default {
         {
           heading: 'When you search',
           blocks: [
-            'The app sends your filters and the centre of your search, which is your position if you allow it. We use them to answer and do not store them. Our servers log each request’s IP address, time and address for 30 days, in our legitimate interest in keeping the service secure.',
+            'The app sends your filters, the organisers you have hidden and the centre of your search, which is your position if you allow it. We use them to answer and do not store them. Our servers log each request’s IP address, time and address for 30 days, in our legitimate interest in keeping the service secure.',
           ],
         },
         {
@@ -90,7 +90,7 @@ export default {
         {
           heading: 'What is public',
           blocks: [
-            'Your organiser name and your published activities, with their photos. We remove location and camera data from photos. Your e-mail address and your favourites are never shown to others.',
+            'Your organiser name and your published activities, with their photos. Anyone who has a photo’s link can open it, even before you publish. We remove location and camera data from photos. Your e-mail address and your favourites are never shown to others.',
           ],
         },
         {

@@ -71,7 +71,7 @@ export default {
         {
           heading: 'Cuando buscas',
           blocks: [
-            'La app envía los filtros y el centro de la búsqueda, que es tu posición si lo permites. Los usamos para responder y no los guardamos. Los servidores registran la dirección IP, la hora y la dirección de cada petición durante 30 días, por nuestro interés legítimo en mantener el servicio seguro.',
+            'La app envía los filtros, los organizadores que has ocultado y el centro de la búsqueda, que es tu posición si lo permites. Los usamos para responder y no los guardamos. Los servidores registran la dirección IP, la hora y la dirección de cada petición durante 30 días, por nuestro interés legítimo en mantener el servicio seguro.',
           ],
         },
         {
@@ -90,7 +90,7 @@ export default {
         {
           heading: 'Qué es público',
           blocks: [
-            'Tu nombre de organizador y las actividades que publicas, con sus fotos. De las fotos eliminamos la ubicación y los datos de la cámara. Tu correo electrónico y tus favoritos nunca se muestran a nadie más.',
+            'Tu nombre de organizador y las actividades que publicas, con sus fotos. Quien tenga el enlace de una foto puede abrirla, aunque no la hayas publicado. De las fotos eliminamos la ubicación y los datos de la cámara. Tu correo electrónico y tus favoritos nunca se muestran a nadie más.',
           ],
         },
         {
@@ -119,7 +119,7 @@ export default {
         {
           heading: 'Desde la app',
           blocks: [
-            'Abre la pestaña Cuenta, toca «Eliminar cuenta», escribe DELETE y confirma. Tiene efecto inmediato y no se puede deshacer.',
+            'Abre la pestaña Cuenta, toca «Eliminar la cuenta», escribe DELETE y confirma. Tiene efecto inmediato y no se puede deshacer.',
           ],
         },
         {
