@@ -1,8 +1,11 @@
 import fc from 'fast-check';
 
-import { buildSearchQuery, getIds, searchAllPages } from '../../testing/searchHelpers.js';
+import { buildSearchQuery, getIds } from '../../testing/searchHelpers.js';
 import { setUpBackend } from '../../testing/setUpBackend.js';
 import { addDays, DAY_MS, getDistanceKm, getMadridDay, REGION_CENTRE } from '../domain/index.js';
+import { createSearchIndex } from './createSearchIndex.js';
+import { findMatches } from './findMatches.js';
+import { selectPage } from './selectPage.js';
 
 // Few distinct values make ties and boundaries frequent. The days span a daylight-saving change.
 const NOW = '2027-03-24T09:00:00.000Z';
@@ -100,17 +103,24 @@ function searchByBruteForce(rows, query) {
     .sort((first, second) => first.startAt.localeCompare(second.startAt));
 }
 
+function selectAllPages(matches, { limit, cursor }) {
+  const { pageMatches, nextCursor } = selectPage(matches, { limit, cursor });
+  const laterActivities = nextCursor ? selectAllPages(matches, { limit, cursor: nextCursor }) : [];
+  return [...pageMatches.map(({ activity }) => activity), ...laterActivities];
+}
+
 const backend = setUpBackend();
 
 test('the pages of any search equal a brute-force filter, in content and order', async () => {
   backend.clock.setNow(NOW);
   const fieldsList = fc.sample(fc.noBias(activityArbitrary), 200);
   const rows = (await backend.createPublishedActivities(fieldsList)).map(buildRow);
+  const entries = await createSearchIndex(backend).getEntries();
   let comparedItemCount = 0;
 
-  await fc.assert(
-    fc.asyncProperty(queryArbitrary, async (query) => {
-      const items = await searchAllPages(backend, query);
+  fc.assert(
+    fc.property(queryArbitrary, (query) => {
+      const items = selectAllPages(findMatches(entries, query, backend.clock.now()), query);
 
       expect(getIds(items)).toEqual(getIds(searchByBruteForce(rows, query)));
       comparedItemCount += items.length;
