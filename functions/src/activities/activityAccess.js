@@ -1,6 +1,6 @@
 import { ApiError, getPublishErrors } from '../domain/index.js';
 import { createValidationError } from '../http/validation.js';
-import { isOrganiserSuspended } from '../moderation/moderationDocuments.js';
+import { assertNotSuspended } from '../moderation/moderationDocuments.js';
 import { getActivityRef } from './activityDocument.js';
 
 export function createActivityNotFoundError(activityId) {
@@ -36,9 +36,7 @@ export async function requireOwnActivity(db, transaction, caller, activityId) {
 export async function authorisePublish({ db, clock }, transaction, activity) {
   const { id, organiserId, firstPublishedAt } = activity;
   if (activity.isTakenDown) throw createTakenDownError(id);
-  if (await isOrganiserSuspended(db, transaction, organiserId)) {
-    throw new ApiError('organiser_suspended', `The operator suspended organiser ${organiserId}`);
-  }
+  await assertNotSuspended(db, transaction, organiserId);
   const now = clock.now();
   const fieldErrors = getPublishErrors(activity, { now, isFirstPublish: !firstPublishedAt });
   if (Object.keys(fieldErrors).length > 0) throw createValidationError(fieldErrors);

@@ -8,13 +8,19 @@ export function setPublished(context, caller, activityId, isPublished) {
   const { db, clock } = context;
   return runOrganiserTransaction(context, caller, async (transaction) => {
     const activity = await requireOwnActivity(db, transaction, caller, activityId);
-    if (isPublished === (activity.status === 'published')) return activity;
+    const hasRequestedStatus = isPublished === (activity.status === 'published');
+    if (hasRequestedStatus && !activity.shouldRepublish) return activity;
 
     const changes = isPublished
       ? await authorisePublish(context, transaction, activity)
       : { status: 'unpublished' };
     const updatedAt = getNextUpdatedAt(activity, clock.now());
-    return patchActivity(db, transaction, activity, { ...changes, updatedAt });
+    // The owner's choice must outlast the end of a suspension or a takedown.
+    return patchActivity(db, transaction, activity, {
+      ...changes,
+      updatedAt,
+      shouldRepublish: false,
+    });
   });
 }
 

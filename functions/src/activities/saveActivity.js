@@ -1,3 +1,5 @@
+import { version as getUuidVersion } from 'uuid';
+
 import { countMatches } from '../database/countMatches.js';
 import { ApiError, LIMITS } from '../domain/index.js';
 import { hasTakedown } from '../moderation/moderationDocuments.js';
@@ -18,7 +20,13 @@ import {
   queryOrganiserActivities,
 } from './activityDocument.js';
 
+// The importer derives its ids from public data. A user who took one first would block the import.
+const IMPORTED_UUID_VERSION = 5;
+
 async function assertCanCreate(db, transaction, caller, activityId) {
+  if (getUuidVersion(activityId) === IMPORTED_UUID_VERSION) {
+    throw new ApiError('forbidden', `id ${activityId} is a UUIDv5, which is reserved for imports`);
+  }
   if (await hasTakedown(db, transaction, activityId)) throw createTakenDownError(activityId);
   // Counted outside the transaction, which would otherwise lock every activity of the organiser.
   const maxCount = LIMITS.maxActivitiesPerOrganiser;
@@ -94,8 +102,9 @@ async function saveActivity(context, caller, body, prepareSave) {
 export function createActivity(context, caller, body) {
   async function prepareCreate(transaction, { stored, content, updatedAt }) {
     if (!stored) await assertCanCreate(context.db, transaction, caller, body.id);
-    if (!stored || stored.updatedAt === stored.createdAt)
+    if (!stored || stored.updatedAt === stored.createdAt) {
       return { createdAt: updatedAt, updatedAt };
+    }
     assertNoConflict(stored, content, stored.createdAt);
     return { updatedAt };
   }

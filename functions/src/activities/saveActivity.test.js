@@ -41,6 +41,12 @@ describe('createActivity', () => {
     expect(await searchAllPages(backend)).toEqual([]);
   });
 
+  test('refuses a UUIDv5, which a later import may need', async () => {
+    const fields = backend.buildActivityFields({ id: '5c1f7e52-8d0b-5a3e-9b64-2f0d6c7a1e90' });
+
+    expect((await callAsOwner('createActivity', fields)).body.error.code).toBe('forbidden');
+  });
+
   test('with shouldPublish stores nothing if a rule of publishing fails', async () => {
     const fields = backend.buildActivityFields({ shouldPublish: true, category: null });
 

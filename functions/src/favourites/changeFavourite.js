@@ -6,7 +6,7 @@ import { runMemberTransaction } from '../users/userDocument.js';
 import {
   buildFavouriteDocument,
   getFavouriteRef,
-  getFavouritesQuery,
+  queryMemberFavourites,
 } from './favouriteDocument.js';
 
 /** Adding an existing favourite succeeds and changes nothing, also at the limit. */
@@ -15,7 +15,7 @@ export async function addFavourite(context, caller, { activityId }) {
   const favouriteRef = getFavouriteRef(db, caller.id, activityId);
   // Inside the transaction this query would make a member's concurrent calls lock each other.
   // Outside, such calls can exceed the limit by their number, which harms nothing.
-  const favouriteCount = await countMatches(getFavouritesQuery(db, caller.id));
+  const favouriteCount = await countMatches(queryMemberFavourites(db, caller.id));
 
   await runMemberTransaction(context, caller, async (transaction) => {
     const [activity, favourite] = await transaction.getAll(
@@ -30,7 +30,7 @@ export async function addFavourite(context, caller, { activityId }) {
         `A member can have at most ${LIMITS.maxFavouritesPerMember} favourites`,
       );
     }
-    transaction.set(favouriteRef, buildFavouriteDocument(caller.id, activityId, clock.now()));
+    transaction.set(favouriteRef, buildFavouriteDocument(caller.id, activity.data(), clock.now()));
   });
   return {};
 }

@@ -5,10 +5,17 @@ export function getFavouriteRef(db, userId, activityId) {
   return db.collection(COLLECTIONS.favourites).doc(`${userId}_${activityId}`);
 }
 
-export function getFavouritesQuery(db, userId) {
+export function queryMemberFavourites(db, userId) {
   return db.collection(COLLECTIONS.favourites).where('userId', '==', userId);
 }
 
-export function buildFavouriteDocument(userId, activityId, now) {
-  return { formatVersion: FORMAT_VERSION, userId, activityId, createdAt: now.toISOString() };
+/** organiserId lets deleteAccount find the favourites of an organiser's activities in one query. */
+export function buildFavouriteDocument(userId, activity, now) {
+  return {
+    formatVersion: FORMAT_VERSION,
+    userId,
+    activityId: activity.id,
+    organiserId: activity.organiserId,
+    createdAt: now.toISOString(),
+  };
 }

@@ -1,12 +1,12 @@
 import { getActivityRef } from '../activities/activityDocument.js';
 import { serialiseActivity } from '../activities/serialiseActivity.js';
-import { getFavouritesQuery } from './favouriteDocument.js';
+import { queryMemberFavourites } from './favouriteDocument.js';
 
 const isPublished = (snapshot) => snapshot.get('status') === 'published';
 
 /** Returns the caller's published favourites by start, past ones too, and the ids of the rest. */
 export async function listFavourites({ db, apiBaseUrl }, caller) {
-  const favourites = await getFavouritesQuery(db, caller.id).get();
+  const favourites = await queryMemberFavourites(db, caller.id).get();
   const activityRefs = favourites.docs.map((favourite) =>
     getActivityRef(db, favourite.get('activityId')),
   );

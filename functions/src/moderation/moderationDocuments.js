@@ -1,4 +1,5 @@
 import { COLLECTIONS } from '../collections.js';
+import { ApiError } from '../domain/index.js';
 
 export function getSuspensionRef(db, organiserId) {
   return db.collection(COLLECTIONS.suspensions).doc(organiserId);
@@ -11,6 +12,12 @@ export function getTakedownRef(db, activityId) {
 
 export async function isOrganiserSuspended(db, transaction, organiserId) {
   return (await transaction.get(getSuspensionRef(db, organiserId))).exists;
+}
+
+export async function assertNotSuspended(db, transaction, organiserId) {
+  if (await isOrganiserSuspended(db, transaction, organiserId)) {
+    throw new ApiError('organiser_suspended', `The operator suspended organiser ${organiserId}`);
+  }
 }
 
 export async function hasTakedown(db, transaction, activityId) {

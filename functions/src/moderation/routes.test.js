@@ -18,7 +18,9 @@ test("a member's second report of an activity replaces the first", async () => {
   await reportActivity(member, activity, 'offensive');
 
   const { docs } = await backend.db.collection(COLLECTIONS.reports).get();
-  expect(docs.map((report) => report.get('reason'))).toEqual(['offensive']);
+  expect(docs.map((report) => report.data())).toMatchObject([
+    { reason: 'offensive', createdAt: '2027-01-14T08:00:00.000Z' },
+  ]);
 });
 
 test('an activity that is not published gets 404', async () => {

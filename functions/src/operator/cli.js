@@ -1,3 +1,5 @@
+import { getAuth } from 'firebase-admin/auth';
+
 import { connectFirestore } from '../cli/connectFirestore.js';
 import { runCommand } from '../cli/runCommand.js';
 import { systemClock } from '../domain/index.js';
@@ -11,5 +13,5 @@ await runCommand(async (args) => {
     return;
   }
   const db = await connectFirestore(invocation.projectId);
-  console.log(await executeCommand({ db, clock: systemClock }, invocation));
+  console.log(await executeCommand({ db, auth: getAuth(), clock: systemClock }, invocation));
 });

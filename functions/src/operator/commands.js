@@ -5,11 +5,14 @@ import { escapeTerminalText } from '../cli/escapeTerminalText.js';
 import { InputError } from '../cli/InputError.js';
 import { COLLECTIONS } from '../collections.js';
 import { uuidSchema } from '../domain/index.js';
+import { deleteAccountByEmail, deletePhotoById } from '../moderation/deletion.js';
 import { reinstateOrganiser, suspendOrganiser } from '../moderation/suspension.js';
 import { restoreActivity, takeDownActivity } from '../moderation/takedown.js';
 import { formatActivity, formatReport, formatSuggestion } from './formatEntries.js';
 
 const ACTIVITY_ID = { name: 'ACTIVITY_ID', schema: uuidSchema };
+const PHOTO_ID = { name: 'PHOTO_ID', schema: uuidSchema };
+const EMAIL = { name: 'EMAIL', schema: z.email({ pattern: z.regexes.unicodeEmail }).toLowerCase() };
 const ORGANISER_ID = { name: 'ORGANISER_ID', schema: z.string().regex(/^[a-z0-9-]{1,128}$/i) };
 
 async function listLatest(collection, limit, formatEntry) {
@@ -43,7 +46,7 @@ export const COMMANDS = [
   {
     name: 'show',
     operand: ACTIVITY_ID,
-    summary: "Print an activity's status, organiser and text",
+    summary: "Print an activity's status, organiser and content",
     run: (context, { id }) => readActivity(context, id).then(formatActivity),
   },
   {
@@ -61,7 +64,7 @@ export const COMMANDS = [
   {
     name: 'suspend',
     operand: ORGANISER_ID,
-    summary: "Unpublish an organiser's activities and block publishing",
+    summary: "Unpublish an organiser's activities, and block publishing and uploads",
     run: async (context, { id }) => [
       `Suspended ${id}. Activities unpublished: ${await suspendOrganiser(context, id)}`,
     ],
@@ -72,6 +75,22 @@ export const COMMANDS = [
     summary: 'Undo a suspension',
     run: async (context, { id }) => [
       `Reinstated ${id}. Activities published again: ${await reinstateOrganiser(context, id)}`,
+    ],
+  },
+  {
+    name: 'delete-photo',
+    operand: PHOTO_ID,
+    summary: 'Delete a photo permanently',
+    run: async (context, { id }) => [
+      `Deleted photo ${id} of organiser ${(await deletePhotoById(context, id)).ownerId}`,
+    ],
+  },
+  {
+    name: 'delete-account',
+    operand: EMAIL,
+    summary: 'Delete an account and its data permanently',
+    run: async (context, { id: email }) => [
+      `Deleted account ${await deleteAccountByEmail(context, email)} of ${email}`,
     ],
   },
 ];

@@ -1,26 +1,28 @@
 import { randomUUID } from 'node:crypto';
 
-import { createOwnActivity } from '../../testing/organiserActions.js';
-import { createPhoto, fetchStatus } from '../../testing/photoFactories.js';
+import { fetchStatus } from '../../testing/photoFactories.js';
+import { readAllDocuments } from '../../testing/readAllDocuments.js';
 import { getIds, searchAllPages } from '../../testing/searchHelpers.js';
-import { setUpBackend } from '../../testing/setUpBackend.js';
-import { executeCommand } from './commands.js';
+import { setUpWriteScenario } from '../../testing/setUpWriteScenario.js';
+import { callWriteRoute, WRITE_BODIES } from '../../testing/writeRequests.js';
+import { hasAuthAccount } from '../users/authAccount.js';
+import { COMMANDS, executeCommand } from './commands.js';
 import { parseArguments } from './parseArguments.js';
 
-const backend = setUpBackend();
+const { backend, scenario } = setUpWriteScenario();
 let organiser;
 let activity;
 
 const runOperator = (...args) => executeCommand(backend, parseArguments(args));
-const searchIds = async () => getIds(await searchAllPages(backend));
-const callAsOwner = (routeName, body) => backend.callRoute(routeName, body, organiser);
+const searchOwnActivities = () =>
+  searchAllPages(backend, { excludedOrganiserIds: [scenario.imported.organiserId] });
+const searchIds = async () => getIds(await searchOwnActivities());
+const callAsOwner = (routeName, body) => callWriteRoute(backend, routeName, body, organiser);
 const getErrorCode = async (routeName, body) =>
   (await callAsOwner(routeName, body)).body.error?.code;
 
 beforeEach(async () => {
-  organiser = await backend.createOrganiser();
-  const { id: photoId } = await createPhoto(backend, organiser);
-  activity = await createOwnActivity(backend, organiser, { photoId, shouldPublish: true });
+  ({ owner: organiser, published: activity } = scenario);
   // Loads the search index, so that a missing invalidation shows.
   await searchIds();
 });
@@ -52,24 +54,60 @@ test('suggestions prints the newest, up to --limit', async () => {
 
   expect((await runOperator('suggestions', '--limit', '1')).split('\n')).toEqual([
     `2027-01-13 12:00  from ${organiser.email}`,
-    '  Agenda  https://example.cat/agenda',
+    '  Agenda     https://example.cat/agenda',
     '  > The newer message',
     '',
     'Listed suggestions: 1 (raise --limit for older ones)',
   ]);
 });
 
-test("show prints the organiser's id", async () => {
-  expect(await runOperator('show', activity.id)).toContain(`Organiser  ${organiser.id}`);
+test('show prints the ids and every field that the organiser wrote', async () => {
+  await callAsOwner('updateActivity', {
+    ...activity,
+    sourceUrl: 'https://example.cat',
+    translations: { en: { title: 'Concert', description: 'Live music.' } },
+  });
+
+  expect((await runOperator('show', activity.id)).split('\n')).toEqual([
+    'Status: published',
+    `  Activity   ${activity.id}  Concert a la plaça`,
+    `  Organiser  ${organiser.id}  Ateneu de Cardona`,
+    '  Address    Plaça Major, 1',
+    '  Town       Pinós',
+    '  Link       https://example.cat',
+    `  Photo      ${activity.photoId}`,
+    '  > Música en directe per a tothom.',
+    '  Translation en',
+    '  > Concert',
+    '  > Live music.',
+  ]);
 });
 
-test('an id that does not exist is an InputError', async () => {
-  for (const commandName of ['show', 'takedown', 'restore', 'suspend', 'reinstate']) {
-    await expect(runOperator(commandName, randomUUID())).rejects.toHaveProperty(
-      'name',
-      'InputError',
-    );
-  }
+test.each(COMMANDS.filter(({ operand }) => operand))(
+  '$name throws an InputError if its operand does not exist',
+  async ({ name, operand }) => {
+    const unknownOperand = operand.name === 'EMAIL' ? `${randomUUID()}@example.cat` : randomUUID();
+
+    await expect(runOperator(name, unknownOperand)).rejects.toHaveProperty('name', 'InputError');
+  },
+);
+
+test('delete-photo deletes an unattached upload and names its owner', async () => {
+  expect(await runOperator('delete-photo', scenario.upload.id)).toContain(organiser.id);
+  expect(await fetchStatus(scenario.upload.url)).toBe(404);
+});
+
+test('delete-photo leaves the activity published without its photo', async () => {
+  await runOperator('delete-photo', activity.photoId);
+
+  expect(await searchOwnActivities()).toMatchObject([{ id: activity.id, photo: null }]);
+});
+
+test('delete-account deletes the sign-in and the data of an address in any case', async () => {
+  await runOperator('delete-account', organiser.email.toUpperCase());
+
+  expect(await hasAuthAccount(backend.auth, organiser.id)).toBe(false);
+  expect(JSON.stringify(await readAllDocuments(backend))).not.toContain(organiser.id);
 });
 
 describe('takedown', () => {
@@ -139,6 +177,23 @@ describe('suspend', () => {
     await runOperator('reinstate', organiser.id);
 
     expect(await searchIds()).toEqual([]);
+  });
+
+  test('leaves an activity that the owner unpublished meanwhile unpublished after reinstate', async () => {
+    await runOperator('suspend', organiser.id);
+    await callAsOwner('unpublishActivity', activity);
+
+    await runOperator('reinstate', organiser.id);
+
+    expect(await searchIds()).toEqual([]);
+  });
+
+  test.each(['uploadPhoto', 'copyPhoto'])('blocks %s', async (routeName) => {
+    const body = WRITE_BODIES[routeName](scenario);
+
+    await runOperator('suspend', organiser.id);
+
+    expect(await getErrorCode(routeName, body)).toBe('organiser_suspended');
   });
 
   test('accepts an imported organiser, which has no profile', async () => {

@@ -1,6 +1,8 @@
 // Each function returns lines of unescaped text; executeCommand escapes all of its output.
 import { toMadridWallClock } from '../domain/index.js';
 
+const LABEL_WIDTH = 11;
+
 function formatInstant(instant) {
   const { day, time } = toMadridWallClock(instant);
   return `${day} ${time}`;
@@ -11,18 +13,32 @@ function quoteText(text) {
   return text ? text.split(/\r?\n/).map((line) => `  > ${line}`) : [];
 }
 
+function formatField(label, value) {
+  return value ? [`  ${label.padEnd(LABEL_WIDTH)}${value}`] : [];
+}
+
 function formatSubject({ activityId, activityTitle, organiserId, organiserName }) {
   return [
-    `  Activity   ${activityId}  ${activityTitle}`,
-    `  Organiser  ${organiserId}  ${organiserName}`,
+    ...formatField('Activity', `${activityId}  ${activityTitle}`),
+    ...formatField('Organiser', `${organiserId}  ${organiserName}`),
   ];
 }
 
+function formatTranslation([language, { title, description }]) {
+  return [`  Translation ${language}`, ...quoteText(title), ...quoteText(description)];
+}
+
+/** Includes every field that the organiser wrote, because a report can be about any of them. */
 export function formatActivity(activity) {
   return [
     `Status: ${activity.isTakenDown ? 'taken down' : activity.status}`,
     ...formatSubject({ ...activity, activityId: activity.id, activityTitle: activity.title }),
+    ...formatField('Address', activity.addressText),
+    ...formatField('Town', activity.town),
+    ...formatField('Link', activity.sourceUrl),
+    ...formatField('Photo', activity.photoId),
     ...quoteText(activity.description),
+    ...Object.entries(activity.translations).flatMap(formatTranslation),
   ];
 }
 
@@ -37,7 +53,7 @@ export function formatReport(report) {
 export function formatSuggestion({ createdAt, email, userId, agendaUrl, message }) {
   return [
     `${formatInstant(createdAt)}  from ${email || userId}`,
-    ...(agendaUrl ? [`  Agenda  ${agendaUrl}`] : []),
+    ...formatField('Agenda', agendaUrl),
     ...quoteText(message),
   ];
 }

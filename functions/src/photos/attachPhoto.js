@@ -1,5 +1,7 @@
 import { v5 as createUuidV5 } from 'uuid';
 
+import { findOwnActivity } from '../activities/activityAccess.js';
+import { runOrganiserTransaction } from '../users/userDocument.js';
 import { copyPhoto } from './createPhoto.js';
 import {
   createPhotoNotFoundError,
@@ -19,6 +21,10 @@ function isAttachedElsewhere(photo, activityId) {
 export async function resolvePhotoId(context, caller, { id: activityId, photoId }) {
   const photo = photoId && (await getPhotoRef(context.db, photoId).get()).data();
   if (!photo || !isAttachedElsewhere(photo, activityId)) return photoId;
+  // A request that gets a 403 for activityId must not leave a copy.
+  await runOrganiserTransaction(context, caller, (transaction) =>
+    findOwnActivity(context.db, transaction, caller, activityId),
+  );
   const copyId = createUuidV5(photoId, activityId);
   await copyPhoto(context, caller, { id: copyId, sourceId: photoId });
   return copyId;

@@ -1,6 +1,7 @@
 import { COLLECTIONS } from '../collections.js';
 import { countMatches } from '../database/countMatches.js';
 import { ApiError, LIMITS } from '../domain/index.js';
+import { assertNotSuspended } from '../moderation/moderationDocuments.js';
 import { runOrganiserTransaction } from '../users/userDocument.js';
 import { convertImage } from './convertImage.js';
 import { deleteExpiredUploads } from './deleteExpiredUploads.js';
@@ -28,7 +29,11 @@ async function createPhoto(context, caller, id, loadImage) {
   const findStoredPhoto = (transaction) => findOwnPhoto(db, transaction, caller, id);
 
   // loadImage is slow: it runs after the caller is authorised, and outside any transaction.
-  const storedPhoto = await runOrganiserTransaction(context, caller, findStoredPhoto);
+  const storedPhoto = await runOrganiserTransaction(context, caller, async (transaction) => {
+    // Anyone can fetch a photo by its URL, so storing one publishes it.
+    await assertNotSuspended(db, transaction, caller.id);
+    return findStoredPhoto(transaction);
+  });
   if (storedPhoto) return storedPhoto;
   const { width, height, files } = await loadImage();
   await deleteExpiredUploads(context);

@@ -4,7 +4,7 @@ import { ApiError, copyPhotoSchema, idBodySchema, LIMITS, uuidSchema } from '../
 import { authenticateRequest } from '../http/authenticate.js';
 import { parseInput } from '../http/validation.js';
 import { copyPhoto, uploadPhoto } from './createPhoto.js';
-import { deletePhoto } from './deletePhoto.js';
+import { deleteOwnPhoto } from './deletePhoto.js';
 import { createPhotoNotFoundError, getPhotoFileRef } from './photoDocuments.js';
 import { serialisePhoto } from './serialisePhoto.js';
 
@@ -60,7 +60,7 @@ export function createPhotoRoutes(context) {
       name: 'deletePhoto',
       access: 'member',
       schema: idBodySchema,
-      handle: ({ caller, body }) => deletePhoto(context, caller, body.id),
+      handle: ({ caller, body }) => deleteOwnPhoto(context, caller, body.id),
     },
   ];
 }

@@ -1,4 +1,4 @@
-import { deleteAllActivities } from '../activities/deleteActivity.js';
+import { unpublishAllActivities } from '../activities/changeStatus.js';
 import { COLLECTIONS, FORMAT_VERSION } from '../collections.js';
 import { deleteMatches } from '../database/deleteMatches.js';
 import { getSuspensionRef } from '../moderation/moderationDocuments.js';
@@ -14,19 +14,23 @@ const DELETION_MARK = {
 };
 
 const USER_ID_FIELDS = [
+  [COLLECTIONS.activities, 'organiserId'],
   [COLLECTIONS.photoFiles, 'ownerId'],
   [COLLECTIONS.photos, 'ownerId'],
   [COLLECTIONS.favourites, 'userId'],
+  [COLLECTIONS.favourites, 'organiserId'],
   [COLLECTIONS.suggestions, 'userId'],
   [COLLECTIONS.reports, 'userId'],
   [COLLECTIONS.reports, 'organiserId'],
 ];
 
 async function deleteUserData(db, userId) {
-  await deleteAllActivities(db, userId);
-  for (const [collectionName, field] of USER_ID_FIELDS) {
-    await deleteMatches(db.collection(collectionName).where(field, '==', userId));
-  }
+  // This takes the activities out of search, and stops new favourites and reports of them.
+  await unpublishAllActivities(db, userId);
+  const queries = USER_ID_FIELDS.map(([collectionName, field]) =>
+    db.collection(collectionName).where(field, '==', userId),
+  );
+  await deleteMatches(db, queries);
   await db
     .batch()
     .delete(getOrganiserProfileRef(db, userId))
@@ -56,14 +60,18 @@ async function findCaller(authenticate) {
  * Every step can be repeated, so a retry finishes an interrupted deletion. runMemberTransaction
  * refuses the user's writes: first because of the mark, then because the Auth account is gone.
  */
-export async function deleteAccount(context, authenticate) {
+export async function deleteAccount(context, userId) {
   const { db, auth } = context;
-  const caller = await findCaller(authenticate);
-  if (caller) {
-    await getUserRef(db, caller.id).set(DELETION_MARK, { merge: true });
-    await deleteUserData(db, caller.id);
-    await deleteAuthAccount(auth, caller.id);
-  }
+  await getUserRef(db, userId).set(DELETION_MARK, { merge: true });
+  await deleteUserData(db, userId);
+  await deleteAuthAccount(auth, userId);
   await deleteFinishedMarks(context);
+}
+
+/** Deletes the caller's account. A retry that finds it gone succeeds. */
+export async function deleteOwnAccount(context, authenticate) {
+  const caller = await findCaller(authenticate);
+  if (caller) await deleteAccount(context, caller.id);
+  else await deleteFinishedMarks(context);
   return {};
 }

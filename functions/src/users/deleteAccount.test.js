@@ -1,16 +1,15 @@
 import { interruptWrites } from '../../testing/interruptWrites.js';
 import { readAllDocuments } from '../../testing/readAllDocuments.js';
 import { getIds, searchAllPages } from '../../testing/searchHelpers.js';
-import { setUpBackend } from '../../testing/setUpBackend.js';
-import { callWriteRoute, createWriteScenario, WRITE_BODIES } from '../../testing/writeScenario.js';
+import { setUpWriteScenario } from '../../testing/setUpWriteScenario.js';
+import { callWriteRoute, WRITE_BODIES } from '../../testing/writeRequests.js';
 import { suspendOrganiser } from '../moderation/suspension.js';
 import { hasAuthAccount } from './authAccount.js';
 
 // Each interruption is logged as an internal error.
 jest.mock('firebase-functions/logger');
 
-const backend = setUpBackend();
-let scenario;
+const { backend, scenario, restoreScenario } = setUpWriteScenario();
 
 const deleteAccount = () => backend.callRoute('deleteAccount', {}, scenario.owner);
 const callAsOwner = (routeName) =>
@@ -32,11 +31,9 @@ async function expectOwnerDeleted(otherPaths = []) {
   expect(await hasAuthAccount(backend.auth, scenario.owner.id)).toBe(false);
 }
 
-beforeEach(async () => {
-  scenario = await createWriteScenario(backend);
-  // Loads the search index, so that a missing invalidation shows.
-  await searchAllPages(backend);
-});
+// Loads the search index, so that a missing invalidation shows.
+beforeEach(() => searchAllPages(backend));
+afterEach(() => jest.restoreAllMocks());
 
 test("deletes the user's data and what refers to it, and nothing else", async () => {
   const { owner, published, imported } = scenario;
@@ -60,7 +57,7 @@ test('a retry succeeds after an interruption before or after each write', async 
     expect((await deleteAccount()).status).toBe(200);
     await expectOwnerDeleted();
 
-    scenario = await createWriteScenario(backend);
+    await restoreScenario();
   }
 });
 

@@ -1,5 +1,5 @@
 import { emptyBodySchema, organiserProfileSchema, updateUserSchema } from '../domain/index.js';
-import { deleteAccount } from './deleteAccount.js';
+import { deleteOwnAccount } from './deleteAccount.js';
 import { saveOrganiserProfile } from './saveOrganiserProfile.js';
 import { getUser, updateUser } from './userRecord.js';
 
@@ -28,7 +28,7 @@ export function createUserRoutes(context) {
       // It verifies the token itself, because a retry carries the token of a deleted account.
       access: 'public',
       schema: emptyBodySchema,
-      handle: ({ authenticate }) => deleteAccount(context, authenticate),
+      handle: ({ authenticate }) => deleteOwnAccount(context, authenticate),
     },
   ];
 }

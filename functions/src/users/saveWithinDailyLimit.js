@@ -6,7 +6,8 @@ import { runMemberTransaction } from './userDocument.js';
 
 /**
  * Stores one document for each member and key, and at most maxPerDay new ones in a Madrid day.
- * A repeated key replaces the fields, and does not count again.
+ * A repeated key does not count again. It replaces the document, createdAt too, so that the
+ * operator sees it among the newest.
  *
  * Each document takes one of the day's maxPerDay ids, which only one `create` can win. A counter
  * would make concurrent requests wait seconds for each other's locks.
@@ -23,18 +24,19 @@ export async function saveWithinDailyLimit(context, caller, submission) {
   const { collectionName, keyField, key, getFields, maxPerDay, limitErrorCode } = submission;
   const collection = context.db.collection(collectionName);
   const now = context.clock.now();
-  const metadata = {
+  const buildDocument = async (transaction) => ({
     formatVersion: FORMAT_VERSION,
     userId: caller.id,
     [keyField]: key,
     createdAt: now.toISOString(),
-  };
+    ...(await getFields(transaction)),
+  });
 
   /** Returns false if a document with another key has the id. */
   async function claimId(ref) {
     try {
       await runMemberTransaction(context, caller, async (transaction) => {
-        transaction.create(ref, { ...metadata, ...(await getFields(transaction)) });
+        transaction.create(ref, await buildDocument(transaction));
       });
       return true;
     } catch (error) {
@@ -53,7 +55,7 @@ export async function saveWithinDailyLimit(context, caller, submission) {
   const [stored] = (await sameKey.get()).docs;
   if (stored) {
     await runMemberTransaction(context, caller, async (transaction) => {
-      transaction.update(stored.ref, await getFields(transaction));
+      transaction.update(stored.ref, await buildDocument(transaction));
     });
     return;
   }

@@ -1,13 +1,16 @@
-import { interruptWrites } from '../../testing/interruptWrites.js';
-import { readAllDocuments } from '../../testing/readAllDocuments.js';
-import { setUpBackend } from '../../testing/setUpBackend.js';
-import { callWriteRoute, createWriteScenario, WRITE_BODIES } from '../../testing/writeScenario.js';
-import { createJsonRoutes } from '../createApi.js';
+import { interruptWrites } from '../testing/interruptWrites.js';
+import { createOwnActivity } from '../testing/organiserActions.js';
+import { createPhoto } from '../testing/photoFactories.js';
+import { readAllDocuments } from '../testing/readAllDocuments.js';
+import { setUpWriteScenario } from '../testing/setUpWriteScenario.js';
+import { callWriteRoute, WRITE_BODIES } from '../testing/writeRequests.js';
+import { createJsonRoutes } from './createApi.js';
+import { SHARDS } from './search/shardVersions.js';
 
 // Each interruption is logged as an internal error.
 jest.mock('firebase-functions/logger');
 
-const backend = setUpBackend();
+const { backend, scenario, restoreScenario } = setUpWriteScenario();
 
 // Statuses for a visitor, a member, another organiser and the owner, all sending the owner's body.
 const EXPECTED_STATUSES = {
@@ -28,6 +31,7 @@ const EXPECTED_STATUSES = {
   deleteAccount: [401, 200, 200, 200],
 };
 const WRITE_ROUTE_NAMES = Object.keys(EXPECTED_STATUSES);
+const SHARD_VERSIONS_PATH = 'searchIndex/shardVersions';
 
 test('the table lists every route that writes', () => {
   const routeNames = [...createJsonRoutes(backend).map(({ name }) => name), 'uploadPhoto'];
@@ -41,17 +45,15 @@ test('the table lists every route that writes', () => {
 test.each(WRITE_ROUTE_NAMES)(
   "%s changes the owner's documents only for the owner",
   async (routeName) => {
-    const scenario = await createWriteScenario(backend);
     const { owner, upload } = scenario;
     const ownerBody = routeName === 'uploadPhoto' ? upload : WRITE_BODIES[routeName](scenario);
     const body = { ...ownerBody, userId: owner.id, organiserId: owner.id, isOrganiser: true };
-    const documents = await readAllDocuments(backend);
     const statuses = [];
 
     for (const user of [null, await backend.createMember(), await backend.createOrganiser()]) {
       statuses.push((await callWriteRoute(backend, routeName, body, user)).status);
     }
-    expect(await readAllDocuments(backend)).toMatchObject(documents);
+    expect(await readAllDocuments(backend)).toMatchObject(scenario.documents);
 
     statuses.push((await callWriteRoute(backend, routeName, body, owner)).status);
     expect(statuses).toEqual(EXPECTED_STATUSES[routeName]);
@@ -59,9 +61,10 @@ test.each(WRITE_ROUTE_NAMES)(
 );
 
 test("saving with another organiser's activity id or photoId gets 403 and changes nothing", async () => {
-  const { upload, published, imported } = await createWriteScenario(backend);
+  const { upload, published, imported } = scenario;
   const organiser = await backend.createOrganiser();
-  const ownActivity = await backend.createPublishedActivity({ organiserId: organiser.id });
+  const { id: photoId } = await createPhoto(backend, organiser);
+  const ownActivity = await createOwnActivity(backend, organiser, { photoId });
   const documents = await readAllDocuments(backend);
 
   for (const [routeName, overrides] of [
@@ -70,6 +73,7 @@ test("saving with another organiser's activity id or photoId gets 403 and change
     ['createActivity', { photoId: upload.id }],
     ['createActivity', { photoId: published.photoId }],
     ['updateActivity', { id: published.id }],
+    ['updateActivity', { id: published.id, photoId }],
     ['updateActivity', { id: ownActivity.id, photoId: upload.id }],
     ['updateActivity', { id: ownActivity.id, photoId: published.photoId }],
   ]) {
@@ -80,44 +84,29 @@ test("saving with another organiser's activity id or photoId gets 403 and change
   expect(await readAllDocuments(backend)).toEqual(documents);
 });
 
-async function restoreDocuments(documents) {
-  const { db } = backend;
-  const batch = db.batch();
-  const paths = Object.keys(await readAllDocuments(backend));
-  paths.filter((path) => !documents[path]).forEach((path) => batch.delete(db.doc(path)));
-  Object.entries(documents).forEach(([path, data]) => batch.set(db.doc(path), data));
-  await batch.commit();
-}
-
-/** Shard versions are random, so the result holds only which of them differ from initialDocuments. */
-async function readEffect(initialDocuments) {
-  const path = 'searchIndex/shardVersions';
-  const { [path]: shardVersions, ...documents } = await readAllDocuments(backend);
-  const invalidatedShards = Object.keys(shardVersions.versions)
-    .filter((shard) => shardVersions.versions[shard] !== initialDocuments[path].versions[shard])
-    .sort();
+/** Shard versions are random, so the result holds only which of them differ from the scenario's. */
+function getEffect({ [SHARD_VERSIONS_PATH]: { versions }, ...documents }) {
+  const initialVersions = scenario.documents[SHARD_VERSIONS_PATH].versions;
+  const invalidatedShards = SHARDS.filter((shard) => versions[shard] !== initialVersions[shard]);
   return { documents, invalidatedShards };
 }
 
-// deleteAccount.test.js has this test for deleteAccount, whose Auth account cannot be restored.
-test.each(WRITE_ROUTE_NAMES.filter((name) => name !== 'deleteAccount'))(
+test.each(WRITE_ROUTE_NAMES)(
   '%s has one effect when retried after an interruption before or after each commit',
   async (routeName) => {
-    const scenario = await createWriteScenario(backend);
     const body = WRITE_BODIES[routeName](scenario);
     const sendRequest = () => callWriteRoute(backend, routeName, body, scenario.owner);
-    const initialDocuments = await readAllDocuments(backend);
     const expectedResponse = await sendRequest();
-    const expectedEffect = await readEffect(initialDocuments);
-    expect(await readAllDocuments(backend)).not.toEqual(initialDocuments);
+    const expectedEffect = getEffect(await readAllDocuments(backend));
+    expect(expectedEffect).not.toEqual(getEffect(scenario.documents));
 
     // The last iteration commits everything, and loses only the response.
     for (let writeCount = 0, isInterrupted = true; isInterrupted; writeCount += 1) {
-      await restoreDocuments(initialDocuments);
+      await restoreScenario();
       isInterrupted = await interruptWrites(backend, writeCount, sendRequest);
 
       expect(await sendRequest()).toEqual({ ...expectedResponse, status: 200 });
-      expect(await readEffect(initialDocuments)).toEqual(expectedEffect);
+      expect(getEffect(await readAllDocuments(backend))).toEqual(expectedEffect);
     }
   },
 );

@@ -1,9 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { createOwnActivity } from './organiserActions.js';
-import { callUploadPhoto, createPhoto } from './photoFactories.js';
-
-const IMPORTED_ACTIVITY_ID = '5c1f7e52-8d0b-5a3e-9b64-2f0d6c7a1e90';
+import { callUploadPhoto } from './photoFactories.js';
 
 /** For each write route, the body of a request that changes data when the owner sends it. */
 export const WRITE_BODIES = {
@@ -32,21 +29,6 @@ export const WRITE_BODIES = {
   reportActivity: ({ imported }) => ({ activityId: imported.id, reason: 'spam' }),
   deleteAccount: () => ({}),
 };
-
-/**
- * Creates an `owner` with a `draft`, an unattached `upload`, and a `published` activity that has a
- * photo and is their favourite; and an `imported` activity that no user owns.
- */
-export async function createWriteScenario(backend) {
-  const owner = await backend.createOrganiser();
-  const upload = await createPhoto(backend, owner);
-  const { id: photoId } = await createPhoto(backend, owner);
-  const draft = await createOwnActivity(backend, owner);
-  const published = await createOwnActivity(backend, owner, { photoId, shouldPublish: true });
-  const imported = await backend.createPublishedActivity({ id: IMPORTED_ACTIVITY_ID });
-  await backend.callRoute('addFavourite', { activityId: published.id }, owner);
-  return { owner, upload, draft, published, imported };
-}
 
 export function callWriteRoute(backend, routeName, body, user) {
   return routeName === 'uploadPhoto'
