@@ -9,7 +9,10 @@ function listRange(first, last) {
   return Array.from({ length: last - first + 1 }, (_, index) => first + index);
 }
 
-/** Returns the `{ x, y }` indexes of the grid cells that the rectangle between two positions touches. */
+/**
+ * Returns the `{ x, y }` indexes of the grid cells that the rectangle between two positions
+ * touches.
+ */
 function listCells(topLeft, bottomRight, cellSize) {
   const listIndexes = (axis) =>
     listRange(Math.floor(topLeft[axis] / cellSize), Math.floor(bottomRight[axis] / cellSize));

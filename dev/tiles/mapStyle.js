@@ -22,7 +22,10 @@ const ITALIC_FONT = registerInter('500-italic');
 
 const { city, town, village, faintText, seaText } = MAP_COLORS;
 
-/** Sizes are in points. A label without dotRadius is centred on its coordinates, or up to maxShift above or below. */
+/**
+ * Sizes are in points. A label without dotRadius is centred on its coordinates, or up to maxShift
+ * above or below.
+ */
 export const LABEL_STYLES = {
   capital: { font: BOLD_FONT, size: 15, color: city, dotRadius: 3.5 },
   city: { font: SEMIBOLD_FONT, size: 13, color: city, dotRadius: 3 },

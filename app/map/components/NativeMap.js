@@ -15,7 +15,9 @@ function getPlatformProps(viewport) {
   return { mapType: 'none', minZoomLevel: MIN_ZOOM, maxZoomLevel: MAX_ZOOM };
 }
 
-/** Draws the props of a MapView (see TileMap) with react-native-maps, on the tiles at urlTemplate. */
+/**
+ * Draws the props of a MapView (see TileMap) with react-native-maps, on the tiles at urlTemplate.
+ */
 export default function NativeMap({
   urlTemplate,
   viewport,

@@ -7,7 +7,10 @@ import { fromLatLng, toLatLng } from '../utils/nativeRegion.js';
 const ANDROID_ANCHOR = { x: 0.5, y: MARKER_ANCHOR.y / MARKER_SIZE.height };
 const IOS_CENTRE_OFFSET = { x: 0, y: MARKER_SIZE.height / 2 - MARKER_ANCHOR.y };
 
-/** Screen readers get a marker's title and not its accessibilityLabel, but a title also opens a callout. */
+/**
+ * Screen readers get a marker's title and not its accessibilityLabel, but a title also opens a
+ * callout.
+ */
 export default function NativeMarker({ marker, hasTitle }) {
   const { coordinates, image, label, zIndex, onPress, onDragEnd } = marker;
   const markerProps = {

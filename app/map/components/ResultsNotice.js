@@ -8,16 +8,17 @@ import { colors } from '../../common/theme.js';
 import { overlayStyles } from './overlayStyles.js';
 import SearchAreaButton from './SearchAreaButton.js';
 
-/** Shows the state of `results`, from useSearchMarkers, or "Search this area" once the map has moved. */
+/**
+ * Shows the state of `results`, from useSearchMarkers, or "Search this area" once the map has
+ * moved.
+ */
 export default function ResultsNotice({ results, hasMoved, onSearchArea }) {
   const { t } = useTranslation();
   const { items, isCached, isOnline, isFetching, error, retry } = results;
 
   if (!isOnline) {
     const message = t(isCached ? 'map.results.offlineCached' : 'map.results.offlineEmpty');
-    return (
-      <Banner tone="warning" icon="cloud-offline" title={t('common.offline')} message={message} />
-    );
+    return <Banner tone="warning" icon="cloud-offline" message={message} />;
   }
   if (isFetching) {
     return (
@@ -33,6 +34,10 @@ export default function ResultsNotice({ results, hasMoved, onSearchArea }) {
     );
   }
   if (error) return <ErrorBanner error={error} onRetry={retry} />;
-  if (hasMoved) return <SearchAreaButton onPress={onSearchArea} />;
-  return items.length === 0 && <Banner icon="search" message={t('map.results.empty')} />;
+  return (
+    <>
+      {hasMoved && <SearchAreaButton onPress={onSearchArea} />}
+      {items.length === 0 && <Banner icon="search" message={t('map.results.empty')} />}
+    </>
+  );
 }

@@ -10,7 +10,7 @@ import { colors, radii, spacing } from '../../common/theme.js';
  * takes these props, the first two from useViewport:
  * @param {object} props
  * @param {{ lat, lng, zoom, width, height }} props.viewport
- * @param {Function} [props.onCameraChange] Receives `{ lat, lng, zoom }`. Without it, the map is static.
+ * @param {Function} [props.onCameraChange] Receives `{ lat, lng, zoom }`. A static map omits it.
  * @param {{ id, coordinates, image, label?, zIndex?, onPress?, onDragEnd? }[]} props.markers
  * @param {{ lat, lng, radiusKm }} [props.circle]
  * @param {Function} [props.onPress] Receives coordinates, as does a marker's onDragEnd.

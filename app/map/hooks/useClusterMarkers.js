@@ -1,4 +1,3 @@
-import { findNearestPlace } from '@cercavila/functions/domain';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,9 +5,8 @@ import { createClusterIndex } from '../utils/clusters.js';
 import { CATEGORY_IMAGES, getClusterImage } from '../utils/markerImages.js';
 
 function toMarker(cluster, t) {
-  const { id, lat, lng, items } = cluster;
+  const { id, lat, lng, town, items } = cluster;
   const [{ category }] = items;
-  const { town } = findNearestPlace(cluster);
   const count = items.length;
   const content =
     count === 1 ? t(`common.categories.${category}`) : t('map.results.count', { count });
@@ -18,7 +16,7 @@ function toMarker(cluster, t) {
     image: count === 1 ? CATEGORY_IMAGES[category] : getClusterImage(count),
     label: t('map.results.markerLabel', { content, town }),
     zIndex: 1,
-    cluster: { ...cluster, town },
+    cluster,
   };
 }
 

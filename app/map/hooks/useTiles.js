@@ -14,7 +14,10 @@ async function loadTiles({ client, queryKey }) {
   return { urlTemplate: `${directoryUri}${FILE_NAME_TEMPLATE}` };
 }
 
-/** Returns `urlTemplate` once the tiles are on disk, and until then `progress` or `error`. All maps share one extraction. */
+/**
+ * Returns `urlTemplate` once the tiles are on disk, and until then `progress` or `error`. All maps
+ * share one extraction.
+ */
 export default function useTiles() {
   const { data, error, refetch } = useQuery({
     queryKey: ['mapTiles'],

@@ -18,7 +18,10 @@ async function readCoordinates(location) {
   }
 }
 
-/** Resolves to `{ coordinates }`, or to a `{ failure }` of `denied`, `disabled`, `timeout` or `outsideRegion`. */
+/**
+ * Resolves to `{ coordinates }`, or to a `{ failure }` of `denied`, `disabled`, `timeout` or
+ * `outsideRegion`.
+ */
 export async function locateDevice(location) {
   if (!(await location.requestPermission())) return { failure: 'denied' };
   const result = await readCoordinates(location);

@@ -1,3 +1,4 @@
+import { findNearestPlace } from '@cercavila/functions/domain';
 import Supercluster from 'supercluster';
 
 import { getCoordinatesAtOffset, TILE_POINTS } from './projection.js';
@@ -6,6 +7,8 @@ import { getMaxZoom, MAX_ZOOM, MIN_ZOOM } from './tileSet.js';
 const CLUSTER_RADIUS_POINTS = 44;
 // Two levels spread a cluster over about the width of a phone.
 const ZOOM_STEP = 2;
+// A short pan finds its markers already drawn.
+const OFFSCREEN_MARGIN_POINTS = 120;
 
 function toFeature({ lat, lng }, itemIndex) {
   return {
@@ -15,16 +18,17 @@ function toFeature({ lat, lng }, itemIndex) {
   };
 }
 
-/** Extends half a viewport beyond each edge, so that a pan finds its markers already drawn. */
 function getBoundingBox(viewport) {
-  const southWest = getCoordinatesAtOffset(viewport, { x: -viewport.width, y: viewport.height });
-  const northEast = getCoordinatesAtOffset(viewport, { x: viewport.width, y: -viewport.height });
+  const x = viewport.width / 2 + OFFSCREEN_MARGIN_POINTS;
+  const y = viewport.height / 2 + OFFSCREEN_MARGIN_POINTS;
+  const southWest = getCoordinatesAtOffset(viewport, { x: -x, y });
+  const northEast = getCoordinatesAtOffset(viewport, { x, y: -y });
   return [southWest.lng, southWest.lat, northEast.lng, northEast.lat];
 }
 
 /**
- * Returns `getClusters(viewport)`. A cluster is `{ id, lat, lng, items, expansionZoom }`: one or
- * more items in their original order, and a zoom that splits them, or null if none is permitted.
+ * Returns `getClusters(viewport)`. A cluster is `{ id, lat, lng, town, items, expansionZoom }`: one
+ * or more items in their original order, and a permitted zoom that splits them, or null.
  * @param {{ id: string, lat: number, lng: number }[]} items
  */
 export function createClusterIndex(items) {
@@ -34,6 +38,7 @@ export function createClusterIndex(items) {
     minZoom: MIN_ZOOM,
     maxZoom: MAX_ZOOM,
   }).load(items.map(toFeature));
+  const clusterByKey = new Map();
 
   function getExpansionZoom(clusterId, coordinates, zoom) {
     const splitZoom = index.getClusterExpansionZoom(clusterId);
@@ -52,15 +57,22 @@ export function createClusterIndex(items) {
       id: `${clusterItems[0].id}+${clusterItems.length}`,
       lat,
       lng,
+      town: findNearestPlace({ lat, lng }).town,
       items: clusterItems,
       expansionZoom: isCluster ? getExpansionZoom(feature.id, { lat, lng }, zoom) : null,
     };
+  }
+
+  function getCluster(feature, zoom) {
+    const key = `${zoom} ${feature.id} ${feature.properties.itemIndex}`;
+    if (!clusterByKey.has(key)) clusterByKey.set(key, toCluster(feature, zoom));
+    return clusterByKey.get(key);
   }
 
   return function getClusters(viewport) {
     const zoom = Math.round(viewport.zoom);
     return index
       .getClusters(getBoundingBox(viewport), zoom)
-      .map((feature) => toCluster(feature, zoom));
+      .map((feature) => getCluster(feature, zoom));
   };
 }

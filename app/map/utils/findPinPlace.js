@@ -3,7 +3,9 @@ import { findNearestPlace, getDistanceKm } from '@cercavila/functions/domain';
 const MAX_ADJUSTMENT_KM = 0.5;
 const MAX_ADDRESS_ADJUSTMENT_KM = 5;
 
-/** Returns the geocoder result that names a pin: the last chosen suggestion while it still applies. */
+/**
+ * Returns the geocoder result that names a pin: the last chosen suggestion while it still applies.
+ */
 export function findPinPlace(coordinates, suggestion) {
   const nearestPlace = findNearestPlace(coordinates);
   if (!suggestion) return nearestPlace;
