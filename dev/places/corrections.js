@@ -10,9 +10,11 @@ export const RENAMED_MUNICIPALITIES = {
 
 /** Spanish exonyms, former names and customary short names, by municipality. */
 export const ALIASES_BY_TOWN = {
+  Banyoles: ['Bañolas'],
   Barcelona: ['BCN', 'Barna'],
   'Caldes de Montbui': ['Caldas de Montbuy'],
   "Caldes d'Estrac": ['Caldetes'],
+  Castelldefels: ['Castefa'],
   "Castelló d'Empúries": ['Castellón de Ampurias'],
   'Cerdanyola del Vallès': ['Sardañola del Vallés'],
   'Cornellà de Llobregat': ['Cornellà'],
@@ -20,7 +22,6 @@ export const ALIASES_BY_TOWN = {
   'Esplugues de Llobregat': ['Esplugas de Llobregat'],
   Figueres: ['Figueras'],
   Girona: ['Gerona'],
-  Banyoles: ['Bañolas'],
   "l'Esquirol": ['Santa Maria de Corcó'],
   "l'Hospitalet de Llobregat": ["l'Hospitalet"],
   "la Bisbal d'Empordà": ['La Bisbal del Ampurdán'],
@@ -33,13 +34,15 @@ export const ALIASES_BY_TOWN = {
   Llançà: ['Llansá'],
   Lleida: ['Lérida'],
   Mollerussa: ['Mollerusa'],
+  'Mollet del Vallès': ['Mollet'],
   Montblanc: ['Montblanch'],
   'Montcada i Reixac': ['Moncada y Reixach'],
   Roses: ['Rosas'],
+  Sabadell: ['SBD'],
   'Sant Adrià de Besòs': ['San Adrián de Besós'],
   'Sant Andreu de la Barca': ['San Andrés de la Barca'],
   'Sant Andreu de Llavaneres': ['Llavaneres'],
-  'Sant Boi de Llobregat': ['San Baudilio de Llobregat'],
+  'Sant Boi de Llobregat': ['Sant Boi', 'San Baudilio de Llobregat'],
   'Sant Cugat del Vallès': ['Sant Cugat', 'San Cucufato del Vallés'],
   'Sant Joan de les Abadesses': ['San Juan de las Abadesas'],
   'Sant Joan Despí': ['San Juan Despí'],
@@ -49,11 +52,12 @@ export const ALIASES_BY_TOWN = {
   "Sant Sadurní d'Anoia": ['San Sadurní de Noya'],
   'Sant Vicenç dels Horts': ['San Vicente dels Horts'],
   'Santa Coloma de Gramenet': ['Santa Coloma de Gramanet'],
+  Tarragona: ['TGN'],
   Terrassa: ['Tarrasa'],
   Vic: ['Vich'],
-  'Vielha e Mijaran': ['Vielha', 'Viella'],
+  'Vielha e Mijaran': ['Vielha', 'Viella', "Vall d'Aran", 'Valle de Arán'],
   'Vilafranca del Penedès': ['Villafranca del Panadés'],
-  'Vilanova i la Geltrú': ['Villanueva y Geltrú'],
+  'Vilanova i la Geltrú': ['Villanueva y Geltrú', 'VNG'],
 };
 
 /** Current spellings, by the name in GeoNames. */

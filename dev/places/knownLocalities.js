@@ -3,6 +3,7 @@
  * Model-labelled; the build fails for a point that lies outside its municipality.
  */
 export const KNOWN_LOCALITIES = [
+  ['Aigüestortes', 'la Vall de Boí', 42.555, 0.925],
   ['Arties', 'Naut Aran', 42.699, 0.872],
   ['Baqueira', 'Naut Aran', 42.699, 0.933],
   ['Beget', 'Camprodon', 42.321, 2.48],
@@ -10,6 +11,8 @@ export const KNOWN_LOCALITIES = [
   ['Bellvitge', "l'Hospitalet de Llobregat", 41.351, 2.111],
   ['Boí', 'la Vall de Boí', 42.522, 0.834],
   ['Cap de Creus', 'Cadaqués', 42.319, 3.316],
+  ["Delta de l'Ebre", 'Deltebre', 40.72, 0.8],
+  ['el Born', 'Barcelona', 41.385, 2.183],
   ['el Poble Nou del Delta', 'Amposta', 40.646, 0.689],
   ['el Tibidabo', 'Barcelona', 41.422, 2.119],
   ['Empúries', "l'Escala", 42.135, 3.12],
@@ -27,6 +30,7 @@ export const KNOWN_LOCALITIES = [
   ['Peratallada', 'Forallac', 41.978, 3.09],
   ['Poblet', 'Vimbodí i Poblet', 41.381, 1.083],
   ['Port del Comte', 'la Coma i la Pedra', 42.172, 1.562],
+  ['PortAventura', 'Salou', 41.087, 1.157],
   ['Portlligat', 'Cadaqués', 42.293, 3.286],
   ['Raimat', 'Lleida', 41.679, 0.479],
   ['Salardú', 'Naut Aran', 42.707, 0.902],

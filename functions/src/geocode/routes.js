@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { hasLiteralMatch } from '../domain/geocoder/matchPlaces.js';
+import { matchLiteralText } from '../domain/geocoder/matchPlaces.js';
 import {
   findNearestPlace,
   latitudeSchema,
@@ -32,7 +32,8 @@ const geocodeSchema = z
 function searchPlacesAndVenues(activities, searchText) {
   const venues = searchVenues(activities, searchText, MAX_VENUE_RESULTS);
   const places = searchPlaces(searchText).slice(0, MAX_PLACE_RESULTS - venues.length);
-  return hasLiteralMatch(searchText) ? [...places, ...venues] : [...venues, ...places];
+  const hasLiteralMatch = matchLiteralText(searchText).length > 0;
+  return hasLiteralMatch ? [...places, ...venues] : [...venues, ...places];
 }
 
 export function createGeocodeRoutes({ searchIndex }) {

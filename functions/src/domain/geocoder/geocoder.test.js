@@ -27,6 +27,14 @@ describe('searchPlaces', () => {
     ['Sants, Barcelona', 'Sants'],
     ['montserrat', 'Montserrat'],
     ['nuria', 'Vall de Núria'],
+    ['Barcelona, España', 'Barcelona'],
+    ['girona centre', 'Girona'],
+    ['gracia barc', 'Gràcia'],
+    ['barri de Sants', 'Sants'],
+    ['playa de aro', "Platja d'Aro"],
+    ['osona', 'Vic'],
+    ['maresme', 'Mataró'],
+    ['garrot', 'Olot'],
   ])('%s gives %s first', (searchText, expectedLabel) => {
     expect(searchPlaces(searchText)[0].label).toBe(expectedLabel);
   });
@@ -43,6 +51,9 @@ describe('searchPlaces', () => {
     ['Carrer Major, 5, 08500 Vic, Barcelona', 'Carrer Major, 5', 'Vic'],
     ['Carrer Major, 5 Vic', 'Carrer Major, 5', 'Vic'],
     ['plaça major vic', 'plaça major', 'Vic'],
+    ['Carrer Major 5 Vic, Espanya', 'Carrer Major 5', 'Vic'],
+    ['Reus, carrer de Girona 4', 'carrer de Girona 4', 'Reus'],
+    ['mercat vic', 'mercat', 'Vic'],
     ['Carrer de Girona, Barcel', 'Carrer de Girona', 'Barcelona'],
   ])('%s keeps the street and centres on the town', (searchText, label, town) => {
     const { lat, lng } = findTown(town);
@@ -62,7 +73,7 @@ describe('searchPlaces', () => {
     ]);
   });
 
-  test.each(['', ' , ', 'xyzzy', 'carrer de girona', '48.8566, 2.3522'])(
+  test.each(['', ' , ', 'xyzzy', 'carrer de girona', 'calle girona', '48.8566, 2.3522'])(
     '"%s" has no result',
     (searchText) => {
       expect(searchPlaces(searchText)).toEqual([]);
@@ -87,6 +98,7 @@ describe('findTown', () => {
     ['Vic (Barcelona)', 'Vic'],
     ['Vilafranca', 'Vilafranca del Penedès'],
     ['Santa Coloma (Selva)', 'Santa Coloma de Farners'],
+    ['Sant Feliu de Ll.', 'Sant Feliu de Llobregat'],
     ['Bellaterra', 'Cerdanyola del Vallès'],
     ['Canyelles', 'Canyelles'],
   ])('%s is in %s', (name, expectedTown) => {

@@ -3,7 +3,10 @@ import { matchExactName, matchPlaces } from './matchPlaces.js';
 
 const STREET_WITH_NUMBER_PATTERN = /^(\D.*\d\S*) (\D+)$/;
 const TOWN_TEXT_PATTERN = /\p{L}{2}/u;
-// `Carrer de Girona` is a street of any town, not an address in Girona.
+const REGION_SUFFIX_PATTERN = /(, ?(catalu(ny|ñ|n)a|catalonia|espa(ny|ñ|n)a|spain))+$/i;
+// `Carrer Girona` and `Carrer de Girona` are streets of any town, not addresses in Girona.
+const STREET_TYPE_PATTERN =
+  /^(c|carrer|calle|av|avda|avinguda|avenida|pg|passeig|paseo|pl|pla[cçz]a|ronda|ctra|carretera|cam[íi]|via)[./]*$/i;
 const PREPOSITION_PATTERN = /^(d['’]|de$|dels?$)/i;
 
 function toAddressResults(streetText, places) {
@@ -19,7 +22,9 @@ function toAddressResults(streetText, places) {
   }));
 }
 
-function matchCommaSeparatedAddress(segments) {
+function matchCommaSeparatedAddress(text) {
+  if (!text.includes(',')) return [];
+  const segments = text.split(',');
   const getStreetText = (townIndex) => segments.slice(0, townIndex).join(',');
   const lastIndex = segments.length - 1;
   // The first complete name wins, since a province or a country can follow the town.
@@ -42,15 +47,34 @@ function matchSpaceSeparatedAddress(text) {
     const places = matchExactName(words.slice(index).join(' '));
     if (places.length === 0) continue;
     const streetText = words.slice(0, index).join(' ');
-    const isStreetName = index === 1 || PREPOSITION_PATTERN.test(words[index]);
+    const isStreetName =
+      STREET_TYPE_PATTERN.test(streetText) || PREPOSITION_PATTERN.test(words[index]);
     return isStreetName ? [] : toAddressResults(streetText, places);
   }
   return [];
 }
 
-/** Reads "street, town". The index has no streets, so a result has the town's coordinates. */
+/** Reads `Barcelona, carrer Mallorca 401` and `Vic plaça major`. */
+function matchTownFirstAddress(text) {
+  const words = text.split(' ');
+  const streetIndex = words.findIndex((word) => STREET_TYPE_PATTERN.test(word));
+  const place = streetIndex > 0 && findTown(words.slice(0, streetIndex).join(' '));
+  return place ? toAddressResults(words.slice(streetIndex).join(' '), [place]) : [];
+}
+
+/** Reads a street and a town. The index has no streets, so a result has the town's coordinates. */
 export function matchAddress(searchText) {
-  const text = removePostcodes(searchText).replace(/\s+/g, ' ').trim();
-  const results = text.includes(',') ? matchCommaSeparatedAddress(text.split(',')) : [];
-  return results.length > 0 ? results : matchSpaceSeparatedAddress(text);
+  const text = removePostcodes(searchText)
+    .replace(/\s+/g, ' ')
+    .trim()
+    .replace(REGION_SUFFIX_PATTERN, '');
+  for (const match of [
+    matchTownFirstAddress,
+    matchCommaSeparatedAddress,
+    matchSpaceSeparatedAddress,
+  ]) {
+    const results = match(text);
+    if (results.length > 0) return results;
+  }
+  return [];
 }

@@ -4,6 +4,10 @@ import { buildNameKey, createWordPrefixMatcher } from './nameKey.js';
 import { getPlaces } from './places.js';
 
 const MIN_TYPO_LENGTH = 4;
+const MIN_COMARCA_SEARCH_LENGTH = 4;
+// What can follow any name, besides its own municipality, comarca and province.
+const GENERIC_AREAS =
+  'centre centro center ciutat ciudad city poble pueblo catalunya cataluna catalonia espanya espana spain';
 // A Barcelona district outnumbers most towns, but is the less likely target of a search.
 const NON_MUNICIPALITY_WEIGHT = 0.2;
 
@@ -20,20 +24,40 @@ const getEntries = createLazyValue(() =>
     ),
 );
 
+const getPlacesByName = createLazyValue(() => {
+  const placesByName = new Map();
+  for (const { compact, place } of getEntries()) {
+    placesByName.set(compact, new Set(placesByName.get(compact)).add(place));
+  }
+  return placesByName;
+});
+
+/** Returns a name key for each comarca, with its municipalities as `places` by descending weight. */
+const getComarcaEntries = createLazyValue(() => {
+  const municipalities = filterPlaces((entry) => isMunicipality(entry.place));
+  return [...new Set(municipalities.map((place) => place.comarca))].map((comarca) => ({
+    ...buildNameKey(comarca),
+    places: municipalities.filter((place) => place.comarca === comarca),
+  }));
+});
+
 function filterPlaces(matchesEntry, entries = getEntries()) {
   return [...new Set(entries.filter(matchesEntry).map((entry) => entry.place))];
 }
 
 /** Returns the places with exactly this name or alias, municipalities first. */
 export function matchExactName(name) {
-  const { compact } = buildNameKey(name);
-  const places = filterPlaces((entry) => entry.compact === compact);
+  const places = [...(getPlacesByName().get(buildNameKey(name).compact) ?? [])];
   return [...places.filter(isMunicipality), ...places.filter((place) => !isMunicipality(place))];
 }
 
-/** Returns the municipalities whose name begins with these whole words, such as `Vilafranca`. */
+/**
+ * Returns the municipalities whose name begins with these words, such as `Vilafranca`. A full stop
+ * abbreviates the last of several words: `Sant Boi de Llob.`.
+ */
 export function matchShortName(name) {
-  const prefix = `${buildNameKey(name).spaced} `;
+  const { spaced, words } = buildNameKey(name);
+  const prefix = words.length > 1 && name.endsWith('.') ? spaced : `${spaced} `;
   return filterPlaces((entry) => entry.spaced.startsWith(prefix)).filter(isMunicipality);
 }
 
@@ -62,26 +86,46 @@ function matchMistypedName({ compact, words }) {
   ].flatMap((matchesEntry) => filterPlaces(matchesEntry, candidates));
 }
 
-/** Returns true if a name matches searchText as it was typed, without correcting a typo. */
-export function hasLiteralMatch(searchText) {
-  const searchKey = buildNameKey(searchText);
-  const matchesWords = createWordPrefixMatcher(searchKey);
-  return getEntries().some(
-    (entry) => entry.compact.startsWith(searchKey.compact) || matchesWords(entry),
-  );
+function filterComarcaTowns(matchesEntry) {
+  return getComarcaEntries()
+    .filter(matchesEntry)
+    .flatMap((entry) => entry.places);
+}
+
+/** Reads a name followed by its partly typed area: `vic osona`, `Gràcia, Barc`, `Girona centre`. */
+function matchNameWithArea({ words }) {
+  for (let wordCount = words.length - 1; wordCount > 0; wordCount -= 1) {
+    const name = words.slice(0, wordCount).join(' ');
+    const matchesArea = createWordPrefixMatcher({ words: words.slice(wordCount) });
+    const places = matchExactName(name).filter(({ town, comarca, province }) =>
+      matchesArea(buildNameKey(`${town} ${comarca} ${province} ${GENERIC_AREAS}`)),
+    );
+    if (places.length > 0) return places;
+  }
+  return [];
 }
 
 /**
- * Returns the places that match partly typed text: exact names, then names that begin with it,
- * then names with a word that does. A typo is considered only if nothing else matches.
+ * Returns the places that match partly typed text with no typo: exact names, names that begin with
+ * it, the towns of the comarca that it names, then names and comarques with a word that begins so.
  */
-export function matchPlaces(searchText) {
+export function matchLiteralText(searchText) {
   const searchKey = buildNameKey(searchText);
-  if (searchKey.compact === '') return [];
+  const { compact } = searchKey;
+  if (compact === '') return [];
+  const matchesWords = createWordPrefixMatcher(searchKey);
   const places = [
     ...matchExactName(searchText),
-    ...filterPlaces((entry) => entry.compact.startsWith(searchKey.compact)),
-    ...filterPlaces(createWordPrefixMatcher(searchKey)),
+    ...filterPlaces((entry) => entry.compact.startsWith(compact)),
+    ...filterComarcaTowns((entry) => entry.compact === compact),
+    ...filterPlaces(matchesWords),
+    ...(compact.length >= MIN_COMARCA_SEARCH_LENGTH ? filterComarcaTowns(matchesWords) : []),
   ];
-  return [...new Set(places.length > 0 ? places : matchMistypedName(searchKey))];
+  return places.length > 0 ? [...new Set(places)] : matchNameWithArea(searchKey);
+}
+
+/** Returns the places of matchLiteralText, and corrects a typo only if there are none. */
+export function matchPlaces(searchText) {
+  const places = matchLiteralText(searchText);
+  return places.length > 0 ? places : [...new Set(matchMistypedName(buildNameKey(searchText)))];
 }

@@ -1,10 +1,11 @@
 import { normaliseText } from '../text.js';
 
 const STOP_WORDS = new Set('el la els les l es lo los las s d de del dels en i y'.split(' '));
-const WORD_BY_ABBREVIATION = new Map([
+const WORD_BY_VARIANT = new Map([
   ['st', 'sant'],
   ['san', 'sant'],
   ['sta', 'santa'],
+  ['playa', 'platja'],
 ]);
 
 /**
@@ -16,7 +17,7 @@ export function buildNameKey(text) {
   const significantWords = allWords.filter((word) => !STOP_WORDS.has(word));
   // `Les` is a municipality, and `la` can be the first letters of a name.
   const words = (significantWords.length > 0 ? significantWords : allWords).map(
-    (word) => WORD_BY_ABBREVIATION.get(word) ?? word,
+    (word) => WORD_BY_VARIANT.get(word) ?? word,
   );
   return { words, compact: words.join(''), spaced: ` ${words.join(' ')}` };
 }
