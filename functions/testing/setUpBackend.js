@@ -1,3 +1,4 @@
+import './enforceIndexes.js';
 import { startTestBackend } from './startTestBackend.js';
 
 /** Returns an object that holds a new result of startTestBackend during each test of the file. */

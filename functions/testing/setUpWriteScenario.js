@@ -1,8 +1,9 @@
 import { hasAuthAccount } from '../src/users/authAccount.js';
 import { DEFAULT_NOW } from './createFakeClock.js';
+import './enforceIndexes.js';
 import { createOwnActivity } from './organiserActions.js';
 import { createPhoto } from './photoFactories.js';
-import { readAllDocuments } from './readAllDocuments.js';
+import { readAllDocuments, readAllSnapshots } from './readAllDocuments.js';
 import { startTestBackend } from './startTestBackend.js';
 
 async function createScenario(backend) {
@@ -16,11 +17,14 @@ async function createScenario(backend) {
   return { owner, upload, draft, published, imported, documents: await readAllDocuments(backend) };
 }
 
-async function restoreDocuments({ db }, documents) {
+async function restoreSnapshots({ db }, initialSnapshots) {
   const batch = db.batch();
-  const paths = Object.keys(await readAllDocuments({ db }));
-  paths.filter((path) => !documents[path]).forEach((path) => batch.delete(db.doc(path)));
-  Object.entries(documents).forEach(([path, data]) => batch.set(db.doc(path), data));
+  const initialPaths = initialSnapshots.map(({ ref }) => ref.path);
+  const snapshots = await readAllSnapshots({ db });
+  snapshots
+    .filter(({ ref }) => !initialPaths.includes(ref.path))
+    .forEach(({ ref }) => batch.delete(ref));
+  initialSnapshots.forEach((snapshot) => batch.set(snapshot.ref, snapshot.data()));
   await batch.commit();
 }
 
@@ -33,17 +37,19 @@ async function restoreDocuments({ db }, documents) {
 export function setUpWriteScenario() {
   const backend = {};
   const scenario = {};
+  let initialSnapshots;
 
   async function restoreScenario() {
     const { id: uid, email } = scenario.owner;
     backend.clock.setNow(DEFAULT_NOW);
-    await restoreDocuments(backend, scenario.documents);
+    await restoreSnapshots(backend, initialSnapshots);
     if (!(await hasAuthAccount(backend.auth, uid))) await backend.auth.createUser({ uid, email });
   }
 
   beforeAll(async () => {
     Object.assign(backend, await startTestBackend());
     Object.assign(scenario, await createScenario(backend));
+    initialSnapshots = await readAllSnapshots(backend);
   });
   afterEach(restoreScenario);
   afterAll(() => backend.stop());
