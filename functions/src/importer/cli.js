@@ -4,15 +4,16 @@ import { parseArgs } from 'node:util';
 import { connectFirestore, isFirestoreEmulatorRunning } from '../cli/connectFirestore.js';
 import { InputError } from '../cli/InputError.js';
 import { runCommand } from '../cli/runCommand.js';
-import { systemClock } from '../domain/index.js';
+import { findTown, systemClock } from '../domain/index.js';
 import { formatReport, formatReportAsJson } from './formatReport.js';
 import { importAgenda } from './importAgenda.js';
 
 const USAGE =
-  'Usage: npm run import -- FILE [--organiser NAME] [--dry-run] [--prune] [--encoding NAME] [--project ID] [--json]';
+  'Usage: npm run import -- FILE [--organiser NAME] [--town NAME] [--dry-run] [--prune] [--encoding NAME] [--project ID] [--json]';
 
 const OPTIONS = {
   organiser: { type: 'string' },
+  town: { type: 'string' },
   'dry-run': { type: 'boolean' },
   prune: { type: 'boolean' },
   encoding: { type: 'string' },
@@ -40,6 +41,9 @@ async function main(args) {
   const { values, positionals } = parseArgs({ args, options: OPTIONS, allowPositionals: true });
   if (values.help) return console.log(USAGE);
   if (positionals.length !== 1) throw new InputError(`Expected one FILE. ${USAGE}`);
+  if (values.town && !findTown(values.town)) {
+    throw new InputError(`--town ${values.town} is not the full name of a municipality.`);
+  }
   // Without the `--`, npm takes --dry-run as its own option and the import would write.
   const isDryRun = values['dry-run'] || process.env.npm_config_dry_run === 'true';
 
@@ -47,6 +51,7 @@ async function main(args) {
     // npm runs scripts in the repository's root and keeps the caller's directory in INIT_CWD.
     filePath: path.resolve(process.env.INIT_CWD ?? '', positionals[0]),
     organiser: values.organiser,
+    town: values.town,
     encoding: values.encoding,
     isDryRun,
     shouldPrune: values.prune,

@@ -3,15 +3,15 @@ export const BATCH_SIZE = 200;
 
 const sleep = (durationMs) => new Promise((resolve) => setTimeout(resolve, durationMs));
 
-function splitIntoChunks(items, chunkSize) {
-  return Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, index) =>
-    items.slice(index * chunkSize, (index + 1) * chunkSize),
-  );
+function* generateBatches(items) {
+  for (let startIndex = 0; startIndex < items.length; startIndex += BATCH_SIZE) {
+    yield items.slice(startIndex, startIndex + BATCH_SIZE);
+  }
 }
 
 /**
- * Returns `runBatches(items, writeBatch)`, which calls writeBatch on `concurrency` batches of items
- * at a time, at no more than maxWritesPerSecond, and resolves to the results.
+ * Returns `runBatches(items, writeBatch)`, which keeps `concurrency` calls of writeBatch in flight,
+ * at no more than maxWritesPerSecond, and resolves to their results in order of completion.
  */
 export function createBatchRunner({
   totalCount,
@@ -22,13 +22,18 @@ export function createBatchRunner({
   let completedCount = 0;
   return async function runBatches(items, writeBatch) {
     const results = [];
-    for (const chunk of splitIntoChunks(items, concurrency * BATCH_SIZE)) {
-      const throttle = sleep((1000 * chunk.length) / maxWritesPerSecond);
-      results.push(...(await Promise.all(splitIntoChunks(chunk, BATCH_SIZE).map(writeBatch))));
-      completedCount += chunk.length;
-      await onProgress?.({ completedCount, totalCount });
-      await throttle;
+    // A worker that throws closes the shared generator, which stops the others.
+    const batches = generateBatches(items);
+    async function runWorker() {
+      for (const batch of batches) {
+        const throttle = sleep((1000 * concurrency * batch.length) / maxWritesPerSecond);
+        results.push(await writeBatch(batch));
+        completedCount += batch.length;
+        await onProgress?.({ completedCount, totalCount });
+        await throttle;
+      }
     }
+    await Promise.all(Array.from({ length: concurrency }, runWorker));
     return results;
   };
 }

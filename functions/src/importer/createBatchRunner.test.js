@@ -19,3 +19,14 @@ test('runBatches writes no faster than maxWritesPerSecond', async () => {
   await jest.advanceTimersByTimeAsync(1);
   expect(writeBatch).toHaveBeenCalledTimes(2);
 });
+
+test('runBatches starts no batch after one has failed', async () => {
+  const items = new Array(4 * BATCH_SIZE).fill(0);
+  const writeBatch = jest.fn().mockRejectedValueOnce(new Error('Unavailable'));
+  const runBatches = createBatchRunner({ totalCount: items.length, concurrency: 2 });
+
+  await expect(runBatches(items, writeBatch)).rejects.toThrow('Unavailable');
+
+  await jest.runAllTimersAsync();
+  expect(writeBatch).toHaveBeenCalledTimes(2);
+});

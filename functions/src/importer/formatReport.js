@@ -21,6 +21,7 @@ export function formatReport(report, { isDryRun, shouldPrune }) {
     ...formatSection('Warnings', report.warnings.map(formatRowMessage)),
     ...formatSection('Skipped', report.skippedRows.map(formatRowMessage)),
     ...formatSection(missingHeading, report.missingActivities.map(formatActivity)),
+    ...(report.pastCount > 0 ? [`Already ended, so not in search: ${report.pastCount}.`] : []),
     `${summaryHeading}: ${formatCounts(report.counts, shouldPrune)}.`,
   ]
     .map(escapeTerminalText)

@@ -1,3 +1,4 @@
+import { isPast } from '../domain/index.js';
 import { createBatchRunner } from './createBatchRunner.js';
 import { findMissingActivities, unpublishActivities } from './missingActivities.js';
 import { parseAgenda } from './parseAgenda.js';
@@ -12,10 +13,11 @@ import { writeRows } from './writeRows.js';
  * @property {{ position: string, message: string }[]} skippedRows
  * @property {{ position: string, message: string }[]} warnings
  * @property {{ id, title, startAt }[]} missingActivities Upcoming, and no longer in the file.
+ * @property {number} pastCount The valid rows that have ended, which search does not show.
  * @property {object[]} activities The fields of every valid row.
  */
 
-function buildReport({ file, agenda, rows, missingActivities, prunedActivities }) {
+function buildReport({ file, agenda, rows, missingActivities, prunedActivities }, now) {
   const filterRows = (outcome) => rows.filter((row) => row.outcome === outcome);
   const skippedRows = [...agenda.invalidRows, ...filterRows('skipped')];
   const rowWarnings = agenda.validRows.flatMap(({ position, warnings }) =>
@@ -32,6 +34,7 @@ function buildReport({ file, agenda, rows, missingActivities, prunedActivities }
     skippedRows: skippedRows.map(({ position, message }) => ({ position, message })),
     warnings: [...file.warnings, ...rowWarnings],
     missingActivities: missingActivities.map(({ id, title, startAt }) => ({ id, title, startAt })),
+    pastCount: agenda.validRows.filter((row) => isPast(row.activity, now)).length,
     activities: agenda.validRows.map(({ activity: { importSource, ...fields } }) => fields),
   };
 }
@@ -54,6 +57,7 @@ async function applyPlan(dependencies, { plannedRows, prunedActivities }, option
  * @param {object} options
  * @param {string} options.filePath
  * @param {string} [options.organiser] Fills empty organiser cells.
+ * @param {string} [options.town] Locates the rows that have no town or coordinates.
  * @param {string} [options.encoding] A TextDecoder label; UTF-8 by default.
  * @param {boolean} [options.isDryRun]
  * @param {boolean} [options.shouldPrune] Unpublishes the report's missingActivities.
@@ -65,7 +69,7 @@ async function applyPlan(dependencies, { plannedRows, prunedActivities }, option
 export async function importAgenda({ db, clock }, options) {
   const now = clock.now();
   const file = await readAgendaFile(options.filePath, options);
-  const agenda = parseAgenda(file.rows, { now, defaultOrganiser: options.organiser });
+  const agenda = parseAgenda(file.rows, { ...options, now });
 
   const organiserIds = [...new Set(agenda.validRows.map((row) => row.activity.organiserId))];
   const storedState = db ? await readOrganiserState(db, organiserIds) : buildStoredState();
@@ -76,5 +80,5 @@ export async function importAgenda({ db, clock }, options) {
   const rows = options.isDryRun
     ? plannedRows
     : await applyPlan({ db, clock }, { plannedRows, prunedActivities }, options);
-  return buildReport({ file, agenda, rows, missingActivities, prunedActivities });
+  return buildReport({ file, agenda, rows, missingActivities, prunedActivities }, now);
 }

@@ -140,6 +140,14 @@ test.each([
   expect(counts).toMatchObject({ skipped: 1, pruned: 0 });
 });
 
+test('shouldPrune unpublishes the activity of a cancelled row', async () => {
+  await importRows([CONCERT, FAIR]);
+
+  await importRows([CONCERT, { ...FAIR, status: 'Suspendida' }], { shouldPrune: true });
+
+  expect(await searchTitles()).toEqual(['Concert']);
+});
+
 describe('moderation', () => {
   test('an import does not undo a takedown', async () => {
     const { activities } = await importRows([CONCERT]);

@@ -8,7 +8,8 @@ const KEY_LENGTH = 50;
 const toKey = (text) => normaliseText(text).slice(0, KEY_LENGTH);
 
 /** An invalid row has no activity id, so the best cell that it does have identifies it. */
-function getIdentifyingTexts({ cells, unalignedValues }) {
+function getIdentifyingTexts({ cells, unalignedValues, isWithdrawn }) {
+  if (isWithdrawn) return [];
   return unalignedValues ?? [cells.id || cells.title || (parseDate(cells.start)?.day ?? '')];
 }
 

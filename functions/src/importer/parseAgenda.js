@@ -27,18 +27,19 @@ function assertUnique({ importSource }, earlierRow) {
 
 /**
  * Returns the `validRows`, each with its `activity` and `warnings`, and the `invalidRows`, each
- * with a `message`. defaultOrganiser fills empty organiser cells.
+ * with a `message`. organiser fills empty organiser cells, and town the rows with no location.
  *
  * @param {import('./readAgendaFile.js').AgendaRow[]} rawRows
  */
-export function parseAgenda(rawRows, { now, defaultOrganiser }) {
-  const defaultCells = normaliseCells({ organiser: defaultOrganiser });
+export function parseAgenda(rawRows, { now, organiser, town }) {
+  const defaultCells = normaliseCells({ organiser, town });
   const rowByActivityId = new Map();
   const invalidRows = [];
 
   for (const rawRow of rawRows) {
     const row = { ...rawRow, cells: normaliseCells(rawRow.cells) };
     row.cells.organiser ||= defaultCells.organiser;
+    if (!row.cells.lat) row.cells.town ||= defaultCells.town;
     const warnings = [];
     const warn = (message) => warnings.push(message);
     try {

@@ -14,7 +14,7 @@ const OPTIONAL_COLUMNS = {
     warning: 'is not a known category; "other" was used.',
   },
   setting: { parse: parseSetting, warning: 'is not "outdoor" or "indoor"; it was dropped.' },
-  url: { parse: memoise(parseUrl), warning: 'is not an http or https URL; it was dropped.' },
+  url: { parse: parseUrl, warning: 'is not an http or https URL; it was dropped.' },
   price: {
     parse: parsePrice,
     warning: `is not one amount from 0 to ${LIMITS.priceEur.max}, such as 8,50; it was added to the description instead.`,

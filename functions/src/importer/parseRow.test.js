@@ -36,6 +36,22 @@ test.each([
   [{}, { category: 'other', setting: null, isFree: false, priceEur: null, ...VIC_CENTRE }],
   [{ start: '14/03/2027' }, { hasStartTime: false, hasEndTime: false }],
   [{ end: '16/03/2027' }, { hasStartTime: true, hasEndTime: false }],
+  [{ start: 'del 14 al 16 de març de 2027' }, { endAt: '2027-03-16T22:59:00.000Z' }],
+  [
+    { start: '14/03/2027', hora: '0:00', 'hora fi': '0:00' },
+    { hasStartTime: false, hasEndTime: false },
+  ],
+  [{ start: '14', Mes: 'març', Any: '2027' }, { startAt: '2027-03-13T23:00:00.000Z' }],
+  [{ Gratuït: 'Sí' }, { isFree: true }],
+  [
+    { Gratuït: 'Sí', price: '5' },
+    { isFree: false, priceEur: 5 },
+  ],
+  [
+    { Gratuït: 'No', price: '0' },
+    { isFree: false, priceEur: null },
+  ],
+  [{ town: 'Vic (Osona)' }, { town: 'Vic' }],
   [{ town: 'GERONA' }, { town: 'Girona' }],
   [{ town: 'Barcelona - Biblioteca Nova' }, { town: 'Barcelona' }],
   [
@@ -68,6 +84,13 @@ test.each([
   ['url "javascript:alert(1)"', { url: 'javascript:alert(1)' }, { sourceUrl: null }],
   ['category "Ple"', { category: 'Ple' }, { category: 'other' }],
   ['price "1.234"', { price: '1.234' }, { isFree: false, priceEur: null, description: '1.234' }],
+  ['town "El Port" was read as', { town: 'El Port' }, { town: 'el Port de la Selva' }],
+  ['town "Eixample" was read as', { town: 'Eixample' }, { town: 'Barcelona' }],
+  [
+    '"de 5 a 7" was read as 05:00',
+    { start: '14/03/2027', hora: 'de 5 a 7' },
+    { startAt: '2027-03-14T04:00:00.000Z' },
+  ],
   ['not a point within 25 km of Vic', { lat: '41', lng: '2' }, VIC_CENTRE],
   ['lat "419.304"', { lat: '419.304', lng: '22.546' }, VIC_CENTRE],
   [
@@ -89,6 +112,9 @@ test.each([
   ['title "Ai" has under 3 characters', { title: 'Ai' }],
   ['start is empty', { start: '' }],
   ['start "31/04/2027" is not a valid date', { start: '31/04/2027' }],
+  ['"dissabte" is not its weekday', { start: 'dissabte 14/03/2027' }],
+  ['end "20" can be a day or an hour', { end: '20' }],
+  ['status is "Anul·lat"', { Estat: 'Anul·lat' }],
   ['Format its column as a date', { start: '46460' }],
   ['start time "18.5" is not one time', { start: '14/03/2027', hora: '18.5' }],
   ['start time is both 18:30 and 19:00', { hora: '19 h' }],
@@ -124,6 +150,21 @@ test('the organiser option fills only empty cells', async () => {
   const { activities } = await runDryImport(csv, { organiser: 'Ateneu' });
 
   expect(activities.map((activity) => activity.organiserName)).toEqual(['Ateneu', 'Coral']);
+});
+
+test('the town option locates only rows with no town or coordinates', async () => {
+  const csv =
+    'title,start,town,lat,lng\nBall,14/3/27\nFira,14/3/27,Olot\nCursa,14/3/27,,41.98,2.82';
+
+  const { activities } = await runDryImport(csv, { organiser: 'Ateneu', town: 'Tremp' });
+
+  expect(activities.map((activity) => activity.town)).toEqual(['Tremp', 'Olot', 'Girona']);
+});
+
+test('the report counts the rows that have ended', async () => {
+  const { pastCount } = await runDryImport(buildCsv([{}, { start: '14/03/2026' }]));
+
+  expect(pastCount).toBe(1);
 });
 
 test('the ids of an imported activity are stable across releases', async () => {

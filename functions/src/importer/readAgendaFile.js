@@ -12,6 +12,7 @@ import { readGeneralitatAgenda } from './generalitat/readGeneralitatAgenda.js';
  * @property {string[]} [notes] Paragraphs to append to the description.
  * @property {string} [attribution] The credit that the source's licence requires.
  * @property {string} [error] Why the row cannot be imported, if the reader knows already.
+ * @property {boolean} [isWithdrawn] The row says that its activity does not take place.
  * @property {string[]} [unalignedValues] Every value of a row that does not fit the header.
  */
 
@@ -52,7 +53,7 @@ function decodeText(bytes, encoding) {
 }
 
 /** Resolves to the `rows` of a CSV or Generalitat JSON file and the `warnings` about its header. */
-export async function readAgendaFile(filePath, { encoding = 'utf-8', organiser }) {
+export async function readAgendaFile(filePath, { encoding = 'utf-8', organiser, town }) {
   if (WORKBOOK_PATH_PATTERN.test(filePath)) {
     throw new InputError(
       `${filePath} is a workbook. Save its sheet as "CSV UTF-8" and import that.`,
@@ -62,7 +63,7 @@ export async function readAgendaFile(filePath, { encoding = 'utf-8', organiser }
   if (text.trim() === '') throw new InputError('The file is empty.');
 
   const isJson = /\.json$/i.test(filePath) || JSON_START_PATTERN.test(text);
-  const agenda = (isJson ? readGeneralitatAgenda : readCsvAgenda)(text, { organiser });
+  const agenda = (isJson ? readGeneralitatAgenda : readCsvAgenda)(text, { organiser, town });
   if (agenda.rows.length === 0) throw new InputError('The file has no activities.');
   return agenda;
 }

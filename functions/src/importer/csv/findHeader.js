@@ -8,19 +8,21 @@ const SEARCHED_RECORD_COUNT = 30;
 const SEARCHED_CHARACTER_COUNT = 8192;
 const MIN_COLUMN_COUNT = 2;
 
-function findMissingColumn(indexByColumn, organiser) {
+function findMissingColumn(indexByColumn, { organiser, town }) {
   const hasColumn = (column) => indexByColumn.has(column);
   if (!hasColumn('title')) return '"title" column';
   if (!hasColumn('start')) return '"start" column';
-  if (!hasColumn('town') && !['lat', 'lng'].every(hasColumn))
-    return '"town" column, nor "lat" and "lng"';
-  if (!hasColumn('organiser') && !organiser)
+  if (!hasColumn('town') && !['lat', 'lng'].every(hasColumn) && !town) {
+    return '"town" column, nor "lat" and "lng", and --town NAME is not set';
+  }
+  if (!hasColumn('organiser') && !organiser) {
     return '"organiser" column, and --organiser NAME is not set';
+  }
   return null;
 }
 
-function assertUsableHeader({ line, values, indexByColumn }, organiser) {
-  const missingColumn = findMissingColumn(indexByColumn, organiser);
+function assertUsableHeader({ line, values, indexByColumn }, defaultCells) {
+  const missingColumn = findMissingColumn(indexByColumn, defaultCells);
   if (missingColumn) throw new InputError(`The header at line ${line} has no ${missingColumn}.`);
 
   const headers = normaliseHeaders(values);
@@ -37,19 +39,22 @@ function assertUsableHeader({ line, values, indexByColumn }, organiser) {
  * Returns `{ line, values, delimiter, indexByColumn }` for the record near the top that names the
  * most columns under any delimiter.
  */
-export function findHeader(text, { organiser }) {
+export function findHeader(text, defaultCells) {
   const head = text.slice(0, SEARCHED_CHARACTER_COUNT);
-  const [header] = DELIMITERS.flatMap((delimiter) =>
-    parseRecords(head, { delimiter, shouldSkipErrors: true })
-      .slice(0, SEARCHED_RECORD_COUNT)
-      .map((record) => ({ ...record, delimiter, indexByColumn: mapColumns(record.values) })),
-  ).sort((first, second) => second.indexByColumn.size - first.indexByColumn.size);
+  const [header] = DELIMITERS.filter((delimiter) => head.includes(delimiter))
+    .flatMap((delimiter) =>
+      parseRecords(head, { delimiter, shouldSkipErrors: true })
+        .slice(0, SEARCHED_RECORD_COUNT)
+        .filter(({ values }) => values.length >= MIN_COLUMN_COUNT)
+        .map((record) => ({ ...record, delimiter, indexByColumn: mapColumns(record.values) })),
+    )
+    .sort((first, second) => second.indexByColumn.size - first.indexByColumn.size);
 
   if (!header || header.indexByColumn.size < MIN_COLUMN_COUNT) {
     throw new InputError(
       'The file has no header row. Add one that names at least the columns title, start and town.',
     );
   }
-  assertUsableHeader(header, organiser);
+  assertUsableHeader(header, defaultCells);
   return header;
 }

@@ -1,35 +1,5 @@
 import { normaliseText } from '../../domain/index.js';
-import { createSynonymMap } from '../fields/createSynonymMap.js';
-
-// Outputs of normaliseHeader in Catalan, Spanish and English, the most specific first. Model-labelled.
-const COLUMN_BY_HEADER = createSynonymMap({
-  id: 'id, identificador, identifier, codi, codigo, code, referencia, reference, ref',
-  title:
-    'title, titol, titulo, denominacio, nom, nombre, name, activitat, actividad, activity, acte, acto, esdeveniment, evento, event',
-  description:
-    'description, descripcio, descripcion, resum, resumen, summary, detalls, detalles, details',
-  category: 'category, categoria, categories, categorias, tipus, tipologia, tipo, type',
-  start: `start, startdate, datestart, startat, starts, startdatetime, inici, datainici, diainici, datahorainici,
-    inicio, fechainicio, diainicio, fechahorainicio, comienzo, datetime, datahora, fechahora, date, data, fecha, day, dia, from, des, desde`,
-  startTime:
-    'starttime, timestart, horainici, horainicio, time, hora, hour, hours, horari, horario',
-  end: `end, enddate, dateend, endat, ends, enddatetime, fi, datafi, diafi, datahorafi, final, datafinal, datafinalitzacio,
-    fin, fechafin, diafin, fechahorafin, fechafinal, fechafinalizacion, to, until, fins, hasta`,
-  endTime: 'endtime, timeend, horafi, horafin, horafinal, horafinalitzacio, horafinalizacion',
-  venue:
-    'venue, espai, espacio, equipament, equipamiento, lloc, lugar, place, ubicacio, ubicacion, location',
-  address: 'address, adreca, direccio, direccion',
-  town: 'town, municipi, municipio, municipality, poblacio, poblacion, localitat, localidad, ciutat, ciudad, city, poble, pueblo, vila',
-  lat: 'lat, latitud, latitude',
-  lng: 'lng, lon, long, longitud, longitude',
-  price:
-    'price, preu, precio, prices, preus, precios, import, importe, cost, tarifa, entrada, entrades, entradas',
-  setting:
-    'setting, entorn, entorno, ambient, ambiente, interiorexterior, exteriorinterior, indooroutdoor, outdoorindoor, tipusespai, tipoespacio',
-  url: 'url, enllac, enlace, link, web, website, paginaweb, llocweb, sitioweb, paginaoriginal, originalpage, mesinformacio, masinformacion',
-  organiser: `organiser, organizer, organitzador, organizador, organitza, organiza, organitzacio, organizacion,
-    entitatorganitzadora, entidadorganizadora, entitat, entidad`,
-});
+import { COLUMN_BY_HEADER } from './columnHeaders.js';
 
 const DATE_HEADERS = ['date', 'data', 'fecha', 'day', 'dia'];
 const START_HEADERS = ['start', 'starts', 'inici', 'inicio', 'comienzo', 'from', 'des', 'desde'];
@@ -37,11 +7,27 @@ const START_HEADERS = ['start', 'starts', 'inici', 'inicio', 'comienzo', 'from',
 const FILLER_WORD_PATTERN = /\b(d|de|del|l|la|el|a|i|y|and|of|the|en|in|eur|euros)\b/g;
 const ACTIVITY_WORD_PATTERN =
   /\b(activitat|actividad|activity|acte|acto|esdeveniment|evento|event)\b/g;
+const FORMAT_HINT_PATTERN =
+  /[([](dd|aa|yy|hh|24 ?h|d(ia|ía|ay)?\/|format|op[ct]ional|obligatori|required|(amb |con )?iva|0 ?=)[^)\]]*[)\]]/i;
+// A qualifier changes what these columns hold: `Preu (socis)`, `Codi (postal)`, `Data (inscripció)`.
+const STRICT_COLUMNS = ['id', 'price', 'free', 'start', 'startTime', 'end', 'endTime'];
 
-/** Reduces `Data d'inici`, `DATA_INICI` and `Data inici de l'acte (dd/mm/aaaa)` to `datainici`. */
-function normaliseHeader(header) {
-  const words = normaliseText(header.split(/[([]/)[0]).replace(FILLER_WORD_PATTERN, '');
+/** Reduces `Data d'inici`, `DATA_INICI` and `Data (inici de l'acte)` to `datainici`. */
+function buildHeaderKey(text) {
+  const words = normaliseText(text).replace(FILLER_WORD_PATTERN, '');
   return (words.replace(ACTIVITY_WORD_PATTERN, '').trim() || words).replaceAll(' ', '');
+}
+
+/** Returns the key of the whole header, or else that of its start: `Títol` of `Títol / Título`. */
+function normaliseHeader(rawHeader) {
+  const header = rawHeader.replace(FORMAT_HINT_PATTERN, '');
+  const wholeKey = buildHeaderKey(header);
+  if (COLUMN_BY_HEADER.has(wholeKey)) return wholeKey;
+
+  const [firstKey, qualifierKey] = header.split(/[([/]/, 2).map(buildHeaderKey);
+  const column = COLUMN_BY_HEADER.get(firstKey);
+  const isSynonym = column === COLUMN_BY_HEADER.get(qualifierKey);
+  return isSynonym || !STRICT_COLUMNS.includes(column) ? firstKey : wholeKey;
 }
 
 /**

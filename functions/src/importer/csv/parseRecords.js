@@ -1,7 +1,6 @@
 import { CsvError, parse } from 'csv-parse/sync';
 
 import { InputError } from '../../cli/InputError.js';
-import { assertRowCount } from '../assertRowCount.js';
 
 const CONTENT_PATTERN = /[\p{L}\p{N}]/u;
 
@@ -12,18 +11,20 @@ const CONTENT_PATTERN = /[\p{L}\p{N}]/u;
 export function parseRecords(text, { delimiter, firstLine = 1, shouldSkipErrors = false }) {
   const records = [];
   let line = 1;
-  function collectRecord(values, { lines: lastLine }) {
+  function collectRecord(rawValues, { lines: lastLine }) {
+    const values = rawValues.map((value) => value.trim());
     const hasContent = values.some((value) => CONTENT_PATTERN.test(value));
     if (hasContent && line >= firstLine) records.push({ line, values });
-    assertRowCount(records.length);
     line = lastLine + 1;
   }
 
+  // ltrim nearly doubles the time of parse, and only a quoted value after a space needs it.
+  const hasPaddedQuote = new RegExp(`(^|[\\n${delimiter}]) +"`).test(text);
   try {
     parse(text, {
       delimiter,
       record_delimiter: '\n',
-      ltrim: true,
+      ltrim: hasPaddedQuote,
       relax_column_count: true,
       relax_quotes: true,
       skip_records_with_error: shouldSkipErrors,
@@ -36,4 +37,20 @@ export function parseRecords(text, { delimiter, firstLine = 1, shouldSkipErrors 
     );
   }
   return records;
+}
+
+/** Returns the length of parseRecords' result, many times faster. firstLine must be 2 or more. */
+export function countRecords(text, { delimiter, firstLine }) {
+  const quotedValue = `"(?<=(?:^|[\\n${delimiter}]) *")[^"]*(?:""[^"]*)*"`;
+  const recordStart = String.raw`\n(?=[^\n\p{L}\p{N}]*[\p{L}\p{N}])`;
+  const pattern = new RegExp(`${quotedValue}|${recordStart}`, 'gu');
+  pattern.lastIndex = text
+    .split('\n', firstLine - 2)
+    .reduce((sum, line) => sum + line.length + 1, 0);
+
+  let recordCount = 0;
+  while (pattern.test(text)) {
+    if (text[pattern.lastIndex - 1] === '\n') recordCount += 1;
+  }
+  return recordCount;
 }

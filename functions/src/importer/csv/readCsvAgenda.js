@@ -1,16 +1,20 @@
-import { quoteValue, stripHtml } from '../fields/text.js';
+import { assertRowCount } from '../assertRowCount.js';
+import { quoteValue } from '../fields/text.js';
 import { assertDayFirstDates } from './assertDayFirstDates.js';
+import { buildRow } from './buildRow.js';
+import { COLUMN_BY_HEADER } from './columnHeaders.js';
 import { findHeader } from './findHeader.js';
-import { parseRecords } from './parseRecords.js';
+import { normaliseHeaders } from './mapColumns.js';
+import { countRecords, parseRecords } from './parseRecords.js';
 
 function getIgnoredColumnWarnings({ line, values, indexByColumn }) {
-  const usedIndexes = new Set(indexByColumn.values());
-  return values
-    .filter((value, index) => value.trim() && !usedIndexes.has(index))
-    .map((value) => ({
-      position: `line ${line}`,
-      message: `column ${quoteValue(value)} was ignored.`,
-    }));
+  return normaliseHeaders(values).flatMap((header, index) => {
+    const usedIndex = indexByColumn.get(COLUMN_BY_HEADER.get(header));
+    if (usedIndex === index || !values[index]) return [];
+    const cause = usedIndex === undefined ? '' : ` in favour of ${quoteValue(values[usedIndex])}`;
+    const message = `column ${quoteValue(values[index])} was ignored${cause}.`;
+    return [{ position: `line ${line}`, message }];
+  });
 }
 
 /** Empty cells past the header are accepted only if every record has them. */
@@ -23,30 +27,16 @@ function getMaxCellCount(header, records) {
   return Number.isFinite(commonCount) ? Math.max(columnCount, commonCount) : columnCount;
 }
 
-function buildRow({ line, values }, header, maxCellCount) {
-  const cells = {};
-  header.indexByColumn.forEach((index, column) => (cells[column] = values[index]));
-  // Data tools write a whole number as `101.0` when its column has an empty cell.
-  cells.id &&= cells.id.replace(/^(\d+)[.,]0$/, '$1');
-  cells.title &&= stripHtml(cells.title);
-  cells.description &&= stripHtml(cells.description);
-  const row = { position: `line ${line}`, cells };
-  if (values.length <= maxCellCount) return row;
-
-  const error =
-    `the row has ${values.length} cells and the header ${header.values.length}. ` +
-    `Put quotation marks around each value that contains ${JSON.stringify(header.delimiter)}.`;
-  return { ...row, error, unalignedValues: values };
-}
-
 /** Returns the `{ rows, warnings }` of a table as a spreadsheet saves it. */
-export function readCsvAgenda(fileText, { organiser }) {
+export function readCsvAgenda(fileText, defaultCells) {
   const text = fileText.replace(/\r\r?\n|\r/g, '\n');
-  const header = findHeader(text, { organiser });
+  const header = findHeader(text, defaultCells);
+  const recordOptions = { delimiter: header.delimiter, firstLine: header.line + 1 };
+  assertRowCount(countRecords(text, recordOptions));
+  const records = parseRecords(text, recordOptions);
+
   const isRepeatedHeader = (values) =>
     header.values.every((value, index) => value === values[index]);
-  const records = parseRecords(text, { delimiter: header.delimiter, firstLine: header.line + 1 });
-
   const maxCellCount = getMaxCellCount(header, records);
   const rows = records
     .filter(({ values }) => !isRepeatedHeader(values))

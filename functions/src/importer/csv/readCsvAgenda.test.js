@@ -39,6 +39,13 @@ test.each([
   ['a repeated header', `${CLEAN_CSV}${CLEAN_CSV.split('\n')[0]}`],
   ['times under Inici and Fi', CATALAN_CSV.replace("Hora d'inici;Hora de fi", 'Inici;Fi')],
   [
+    'bilingual, abbreviated and annotated headers',
+    CLEAN_CSV.replace(
+      'title,category,start,end',
+      'Títol / Título,Àmbit,F. inicio (dd/mm/aa),Data (fi)',
+    ),
+  ],
+  [
     'Spanish headers with two named Hora',
     `Nombre de la actividad,Categoría,Fecha de inicio,Hora,Fecha de fin,Hora,Municipio,Precio,Organizador
 Concert d’hivern,Conciertos,14-03-27,18h30,,,Mataró,"8,50",Ateneu
@@ -78,10 +85,14 @@ test('a row with an unquoted delimiter is skipped instead of shifted', async () 
   ]);
 });
 
-test('an unknown column is reported', async () => {
-  const { warnings } = await runDryImport(buildCsv([{ Aforament: '200' }]));
+test.each([
+  ['column "Aforament" was ignored.', { Aforament: '200' }],
+  ['column "Preu (socis)" was ignored.', { 'Preu (socis)': '0' }],
+  ['column "Cost" was ignored in favour of "Entrada".', { Cost: '900', Entrada: '5' }],
+])('the header gets the warning: %s', async (message, cells) => {
+  const { warnings } = await runDryImport(buildCsv([cells]));
 
-  expect(warnings).toEqual([{ position: 'line 1', message: 'column "Aforament" was ignored.' }]);
+  expect(warnings).toEqual([{ position: 'line 1', message }]);
 });
 
 test.each([
@@ -90,6 +101,7 @@ test.each([
   ['has no header row', 'Ball,14/03/2027,Vic'],
   ['has no "start" column', 'title,town,organiser\nBall,Vic,Ateneu'],
   ['--organiser NAME is not set', 'title,start,town\nBall,14/03/2027,Vic'],
+  ['--town NAME is not set', 'title,start,organiser\nBall,14/03/2027,Ateneu'],
   ['two columns named "town"', 'title,start,town,Town,organiser\nBall,14/03/2027,Vic,Olot,Ateneu'],
   ['The row at line 3 is not valid CSV', CLEAN_CSV.replace('Ball', '"Ball')],
   [

@@ -2,10 +2,12 @@ import fc from 'fast-check';
 
 import { CATEGORIES } from '../../domain/index.js';
 import { parseDate } from './parseDate.js';
+import { parseDateRange } from './parseDateRange.js';
 import { parseCategory, parseSetting } from './parseLabels.js';
 import { parsePrice } from './parsePrice.js';
 import { parseTimeRange } from './parseTime.js';
-import { stripHtml, truncateText } from './text.js';
+import { stripHtml } from './stripHtml.js';
+import { truncateText } from './text.js';
 
 describe('parseDate', () => {
   test.each([
@@ -21,6 +23,8 @@ describe('parseDate', () => {
     'Diumenge, 14 de març del 2027 a les 18.30 h',
     '14 de marzo de 2027 - 18h30',
     'March 14th, 2027 at 6:30 p.m.',
+    'Sun, Mar 14, 2027 18:30',
+    '14 / 03 / 2027 (diumenge), a les 6.30 de la tarda',
   ])('reads %s', (text) => {
     expect(parseDate(text)).toEqual({ day: '2027-03-14', time: '18:30', endTime: null });
   });
@@ -39,6 +43,8 @@ describe('parseDate', () => {
     '14/03/2027 25:00',
     '14/03/2027 - 16/03/2027',
     'demà',
+    'Fins 14/03/2027',
+    'dissabte 14/03/2027',
   ])('rejects %s', (text) => {
     expect(parseDate(text)).toBeNull();
   });
@@ -61,6 +67,27 @@ describe('parseDate', () => {
   });
 });
 
+describe('parseDateRange', () => {
+  test.each([
+    ['Del 14/03/2027 al 16/03/2027', '2027-03-14', '2027-03-16'],
+    ['2027-03-14 - 2027-03-16', '2027-03-14', '2027-03-16'],
+    ['14-16/03/2027', '2027-03-14', '2027-03-16'],
+    ['del 14 al 16 de marzo de 2027', '2027-03-14', '2027-03-16'],
+    ['de l’1 de març a l’11 d’abril de 2027', '2027-03-01', '2027-04-11'],
+    ['28/02 - 1r de maig de 2027', '2027-02-28', '2027-05-01'],
+    ['dissabte 13 i diumenge 14 de març de 2027', '2027-03-13', '2027-03-14'],
+  ])('reads %s', (text, day, endDay) => {
+    expect(parseDateRange(text)).toEqual({ day, endDay });
+  });
+
+  test.each(['7 i 14 de març de 2027', 'del 28 al 3 de març de 2027', 'del 14 al 16 de març'])(
+    'rejects %s',
+    (text) => {
+      expect(parseDateRange(text)).toBeNull();
+    },
+  );
+});
+
 describe('parseTimeRange', () => {
   test.each([
     ['9', '09:00', null],
@@ -69,16 +96,27 @@ describe('parseTimeRange', () => {
     ['18:00-20:00', '18:00', '20:00'],
     ["D'11 a 22 h", '11:00', '22:00'],
     ['De 22 h a 2 h', '22:00', '02:00'],
+    ['A les 7 del vespre', '19:00', null],
+    ['12 de la noche', '24:00', null],
+    ['A partir de les 18 h', '18:00', null],
+    ['de 10 del matí a 2 de la tarda', '10:00', '14:00'],
+    ['de 10 a 2 de la tarda', '10:00', '14:00'],
   ])('reads %s', (text, time, endTime) => {
     expect(parseTimeRange(text)).toEqual({ time, endTime });
   });
 
-  test.each(['18.5', '18:60', '17 h i 19 h', 'de 10 a 2 h', '6-8 pm', 'tarda'])(
-    'rejects %s',
-    (text) => {
-      expect(parseTimeRange(text)).toBeNull();
-    },
-  );
+  test.each([
+    '18.5',
+    '18:60',
+    '17 h i 19 h',
+    'de 10 a 2 h',
+    'de 12 a 2',
+    '6-8 pm',
+    'de 5 a 8 de la tarda',
+    'tarda',
+  ])('rejects %s', (text) => {
+    expect(parseTimeRange(text)).toBeNull();
+  });
 });
 
 describe('parsePrice', () => {
@@ -87,6 +125,9 @@ describe('parsePrice', () => {
     ['1 250,50', 1250.5],
     ['Preu: 18 €', 18],
     ['8 €; free under 12', 8],
+    ['5€/persona', 5],
+    ['5,- €', 5],
+    ['25 € Inclou la visita', 25],
     ['Entrada general: 6 € Reduïda: 4 € Gratuïta: menors de 16 anys', 6],
   ])('reads %s', (text, priceEur) => {
     expect(parsePrice(text)).toEqual({ isFree: false, priceEur });
@@ -98,6 +139,8 @@ describe('parsePrice', () => {
     'Gratuït',
     'GRATIS',
     'Free entry',
+    'Gratuït (places limitades)',
+    'Entrada libre hasta completar aforo',
     'Entrada lliure amb reserva prèvia.',
   ])('reads %s as free', (text) => {
     expect(parsePrice(text)).toEqual({ isFree: true, priceEur: null });
@@ -114,6 +157,12 @@ describe('parsePrice', () => {
     '0 € per als socis',
     'Gratuït per a menors de 12 anys',
     'No gratuït',
+    '8€50',
+    '5 € socis / 8 no socis',
+    '3 € (menors de 12 anys)',
+    '3 € infants, gratuït nadons',
+    '5 € de descompte',
+    '20 €/mes',
   ])('finds no single price in %s', (text) => {
     expect(parsePrice(text)).toBeNull();
   });
@@ -139,6 +188,10 @@ test.each([
   ['Deportes', 'sports'],
   ['Talleres', 'workshops'],
   ['Festes i fires', 'festival'],
+  ['Sardanes', 'festival'],
+  ['Arts escèniques', 'theatre'],
+  ['Ruta de tapes', 'gastronomy'],
+  ['Rutes', 'heritage'],
   ['Ple municipal', null],
 ])('parseCategory reads %s as %s', (text, expectedCategory) => {
   expect(parseCategory(text)).toBe(expectedCategory);
@@ -155,6 +208,7 @@ test.each([
 test.each([
   ['<p>Un&nbsp;<b>concert</b></p>\n<p>&nbsp;</p><p><a href="/x">Més</a></p>', 'Un concert\n\nMés'],
   ['Rock &amp; roll\nEn directe', 'Rock & roll\nEn directe'],
+  ['<style>p{}</style>Amb:<ul><li><p>Cor</p></li></ul>', 'Amb:\n\n• Cor'],
   ['Un clàssic, <em...', 'Un clàssic, ...'],
   ['Nens <12 anys <a partir de les 10>', 'Nens <12 anys <a partir de les 10>'],
 ])('stripHtml converts %j', (html, expectedText) => {

@@ -4,23 +4,32 @@ import { createSynonymMap } from './createSynonymMap.js';
 // Normalised words in Catalan, Spanish and English. Model-labelled.
 const CATEGORY_BY_WORD = createSynonymMap({
   culture: `culture, cultura, cultural, art, arte, exposicio, exposicion, exhibition, cinema, cine,
-    film, conferencia, conferencies, xerrada, xerrades, charla, talk, literatura, llibre, libro, lectura`,
-  nature:
-    'nature, natura, naturaleza, excursio, excursion, senderisme, senderismo, caminada, hike, hiking',
-  sports: 'sport, esport, esportiva, deporte, deportiva, cursa, curses',
-  gastronomy: 'gastronomy, gastronomia, food, tast, cata',
+    film, audiovisual, projeccio, proyeccion, conferencia, conferencies, xerrada, xerrades, charla,
+    talk, literatura, llibre, libro, lectura, poesia`,
+  nature: `nature, natura, naturaleza, ambient, ambiente, excursio, excursion, sortida, sortides,
+    senderisme, senderismo, caminada, caminades, caminata, hike, hiking`,
+  sports: `sport, esport, esportiu, esportiva, esportives, deporte, deportivo, deportiva, cursa, curses,
+    carrera, futbol, basquet, baloncesto, ciclisme, ciclismo, btt, ioga, yoga`,
+  gastronomy: `gastronomy, gastronomia, gastronomic, gastronomica, gastronomico, gastronomiques, food,
+    tast, cata, degustacio, degustacion, tapes, tapas, dinar, sopar, comida, cena, calcotada`,
   workshops: 'workshop, taller, curs, curso, course, formacio, formacion',
-  heritage: 'heritage, patrimoni, patrimonio, visita, visites, ruta, rutes',
-  games: 'game, joc, juego',
-  charity:
-    'charity, solidaritat, solidaridad, solidari, solidario, solidaria, solidaries, benefic, benefico, benefica',
-  music: 'music, musica, concert, concierto, opera',
-  theatre:
-    'theatre, theater, teatre, teatro, dansa, danza, dance, circ, circo, circus, espectacle, espectaculo',
-  festival: 'festival, festa, festes, fiesta, fira, fires, feria, fair, mercat, mercado, carnaval',
-  family: 'family, familia, families, familiar, infantil, kids, children',
+  heritage: 'heritage, patrimoni, patrimonio, museu, museo, visita, visites, ruta, rutes',
+  games: 'game, joc, juego, escacs, ajedrez, quina, bingo, gimcana, gincana',
+  charity: `charity, solidaritat, solidaridad, solidari, solidario, solidaria, solidaries, benefic,
+    benefico, benefica, donacio, donacion, voluntariat, voluntariado`,
+  music: 'music, musica, musical, concert, concierto, opera, jazz, coral, havaneres, habaneras',
+  theatre: `theatre, theater, teatre, teatro, esceniques, escenicas, dansa, danza, dance, circ, circo,
+    circus, magia, titelles, titeres, monoleg, monologo, espectacle, espectaculo`,
+  festival: `festival, festa, festes, fiesta, fira, fires, feria, fair, mercat, mercado, carnaval,
+    tradicio, tradicion, sardana, sardanes, casteller, gegant, correfoc, cercavila, pasacalles,
+    cavalcada, cabalgata, revetlla, verbena, ball, baile`,
+  family: `family, familia, families, familiar, infantil, infancia, kids, children, conte, contacontes,
+    cuentacuentos`,
   other: 'other, altre, otro, otra',
 });
+
+// These words yield to any other: `Ruta de tapes` is gastronomy.
+const GENERIC_WORD_PATTERN = /\b(arts?|artes|rut[ae]s?|espectac\w+|festivals?)\b/g;
 
 const SETTING_BY_WORD = createSynonymMap({
   outdoor: 'outdoor, outside, exterior, aire, fora, fuera',
@@ -38,7 +47,8 @@ function findValues(valueByWord, text) {
 
 /** Returns the first category that the text names, or null. */
 export function parseCategory(text) {
-  return findValues(CATEGORY_BY_WORD, text)[0] ?? null;
+  const specificText = normaliseText(text).replace(GENERIC_WORD_PATTERN, '');
+  return findValues(CATEGORY_BY_WORD, `${specificText} ${text}`)[0] ?? null;
 }
 
 /** Returns null if the text names neither setting, or both. */

@@ -1,3 +1,5 @@
+import { matchExactName } from '../../domain/geocoder/matchPlaces.js';
+import { buildNameKey } from '../../domain/geocoder/nameKey.js';
 import {
   findNearestPlace,
   findTown,
@@ -47,6 +49,13 @@ function locateByCoordinates(cells, coordinates) {
 /** Extends findTown to a town followed by a venue, such as `Barcelona - Biblioteca Clarà`. */
 export const parseTown = memoise((text) => findTown(text) ?? findTown(text.split(/ [-–] /)[0]));
 
+/** `El Port` and `Eixample` each match one place of the index, but can be a part of any town. */
+const isPartialName = memoise((text) => {
+  const [exactPlace] = matchExactName(text);
+  if (exactPlace) return exactPlace.kind === 'neighbourhood';
+  return !buildNameKey(text).compact.includes(buildNameKey(parseTown(text).town).compact);
+});
+
 /** Returns `{ lat, lng, town, isLocationApproximate }`. */
 export function parseLocation(cells, { warn }) {
   const coordinates = { lat: parseDegrees(cells.lat), lng: parseDegrees(cells.lng) };
@@ -61,6 +70,8 @@ export function parseLocation(cells, { warn }) {
     warn(
       `${describeCoordinates(cells)} is not a point within ${MAX_TOWN_DISTANCE_KM} km of ${town}; the town's centre was used.`,
     );
+  } else if (isPartialName(cells.town)) {
+    warn(`town ${quoteValue(cells.town)} was read as ${town}.`);
   }
   return { lat: place.lat, lng: place.lng, town, isLocationApproximate: true };
 }

@@ -3,13 +3,14 @@ import { parseTown } from '../fields/parseLocation.js';
 import { hasAmount, parsePrice } from '../fields/parsePrice.js';
 import { parseTimeRange } from '../fields/parseTime.js';
 import { parseUrl } from '../fields/parseUrl.js';
-import { cleanText, stripHtml, toSingleLine } from '../fields/text.js';
+import { stripHtml } from '../fields/stripHtml.js';
+import { cleanText, toSingleLine } from '../fields/text.js';
 import { getCategory } from './getCategory.js';
 
 // Any sign that somebody pays, or that only some people or days are free.
 const PAYMENT_HINT_PATTERN =
   /\b(compra\w*|pagament|pagar|preus?|venda|taquilla|abonaments?|inclos\w*|descomptes?|excepte|algun\w*|menors|majors|socis|abonats|gratuit\w* (per|pels|fins|el|els|nomes))\b/;
-const SENTENCE_BREAK_PATTERN = /(?<=\d ?h)[ .(]+(?=\p{Lu}|durada)/u;
+const SENTENCE_BREAK_PATTERN = /(?<=\d ?h)[ .(]+(?=[A-ZÀ-Ú]|durada)/;
 const CLOCK_TIME_PATTERN = /\d ?h\b|\d[.:]\d\d|\bles \d/;
 const ACTIVITY_LINK_PATTERN =
   /(?:podeu consultar|més informació)(?:(?!<\/p>).){0,400}?<a [^<>]*?href="([^"]+)"/is;
@@ -17,7 +18,7 @@ const ACTIVITY_LINK_PATTERN =
 /** Every field can be missing, and older years have HTML in any of them. */
 function getText(record, field) {
   const value = record[field]?.url ?? record[field] ?? '';
-  return stripHtml(cleanText(String(value)));
+  return cleanText(stripHtml(String(value)));
 }
 
 function getLine(record, field) {
