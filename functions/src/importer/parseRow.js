@@ -8,6 +8,8 @@ import { quoteValue, truncateText } from './fields/text.js';
 import { memoise } from './memoise.js';
 import { RowError } from './RowError.js';
 
+const MAX_NOTES_LENGTH = 2000;
+
 const OPTIONAL_COLUMNS = {
   category: {
     parse: memoise(parseCategory),
@@ -39,11 +41,17 @@ function fitLength(column, text, { min = 0, max }, warn) {
   return truncateText(text, max);
 }
 
-/** Appends the notes, such as opening hours, and shortens the main text to make room for them. */
-function buildDescription(text, notes, warn) {
+const joinParagraphs = (paragraphs) => paragraphs.filter(Boolean).join('\n\n');
+
+/** Adds the notes, such as opening hours, and shortens the main text to make room for them. */
+function buildDescription(text, { leadingNotes, trailingNotes }, warn) {
   const { max } = LIMITS.descriptionLength;
-  const suffix = truncateText(['', ...notes.filter(Boolean)].join('\n\n'), max / 2);
-  return `${fitLength('description', text, { max: max - suffix.length }, warn)}${suffix}`.trim();
+  const [prefix, suffix] = [leadingNotes, trailingNotes].map((notes) =>
+    truncateText(joinParagraphs(notes), MAX_NOTES_LENGTH),
+  );
+  const notesLength = joinParagraphs([prefix, text, suffix]).length - text.length;
+  const mainText = fitLength('description', text, { max: max - notesLength }, warn);
+  return joinParagraphs([prefix, mainText, suffix]);
 }
 
 function buildAddress({ venue, address }) {
@@ -56,7 +64,8 @@ function buildAddress({ venue, address }) {
  * @param {import('./readAgendaFile.js').AgendaRow} row With normalised cells.
  * @param {{ now: Date, warn: (message: string) => void }} context
  */
-export function parseRow({ cells, notes = [], attribution = null, error }, context) {
+export function parseRow(row, context) {
+  const { cells, leadingNotes = [], trailingNotes = [], attribution = null, error } = row;
   const { warn } = context;
   if (error) throw new RowError(error);
   const title = fitLength('title', cells.title, LIMITS.titleLength, warn);
@@ -64,11 +73,14 @@ export function parseRow({ cells, notes = [], attribution = null, error }, conte
   if (!cells.organiser)
     throw new RowError('organiser is empty. Fill it in, or pass --organiser NAME.');
   const price = parseOptionalCell(cells, 'price', warn);
-  const allNotes = [...notes, scheduleText, price ? '' : cells.price];
+  const notes = {
+    leadingNotes: [...leadingNotes, scheduleText, price ? '' : cells.price],
+    trailingNotes,
+  };
 
   return {
     title,
-    description: buildDescription(cells.description, allNotes, warn),
+    description: buildDescription(cells.description, notes, warn),
     originalLanguage: DEFAULT_LANGUAGE,
     category: parseOptionalCell(cells, 'category', warn) ?? 'other',
     ...schedule,

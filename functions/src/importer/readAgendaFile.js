@@ -9,7 +9,8 @@ import { readGeneralitatAgenda } from './generalitat/readGeneralitatAgenda.js';
  * @typedef {object} AgendaRow A row of either format, in the importer's columns.
  * @property {string} position `line 12` or `record 12`, for messages.
  * @property {Record<string, string>} cells Text by column.
- * @property {string[]} [notes] Paragraphs to append to the description.
+ * @property {string[]} [leadingNotes] Paragraphs to put before the description.
+ * @property {string[]} [trailingNotes] Paragraphs to put after it.
  * @property {string} [attribution] The credit that the source's licence requires.
  * @property {string} [error] Why the row cannot be imported, if the reader knows already.
  * @property {boolean} [isWithdrawn] The row says that its activity does not take place.

@@ -14,6 +14,8 @@ const SENTENCE_BREAK_PATTERN = /(?<=\d ?h)[ .(]+(?=[A-ZÀ-Ú]|durada)/;
 const CLOCK_TIME_PATTERN = /\d ?h\b|\d[.:]\d\d|\bles \d/;
 const ACTIVITY_LINK_PATTERN =
   /(?:podeu consultar|més informació)(?:(?!<\/p>).){0,400}?<a [^<>]*?href="([^"]+)"/is;
+// The label of a link says nothing as plain text.
+const LINK_LABEL_PATTERN = /^Més informació$/gm;
 
 /** Every field can be missing, and older years have HTML in any of them. */
 function getText(record, field) {
@@ -74,11 +76,18 @@ function getUrl(record) {
   ].find(parseUrl);
 }
 
-function buildNote(heading, text) {
-  return text && `${heading}\n${text}`;
+/** A text that gave no time or price opens the description, where the app shows it at once. */
+function buildNotes(record, { startTime, price }) {
+  const notes = { leadingNotes: [], trailingNotes: [] };
+  function addNote(heading, text, parsedValue) {
+    if (text) (parsedValue ? notes.trailingNotes : notes.leadingNotes).push(`${heading}\n${text}`);
+  }
+  addNote('Horari', getText(record, 'horari'), startTime);
+  addNote('Entrades', getText(record, 'entrades'), price);
+  return notes;
 }
 
-/** Returns the `cells`, `notes` and `error` of an AgendaRow for a record of the Agenda Cultural. */
+/** Returns the cells, notes and error of an AgendaRow for a record of the Agenda Cultural. */
 export function mapRecord(record) {
   const description = getText(record, 'descripcio_html') || getText(record, 'descripcio');
   const [code, venue, address, lat, lng] = ['codi', 'espai', 'adre_a', 'latitud', 'longitud'].map(
@@ -88,27 +97,23 @@ export function mapRecord(record) {
   const placeKey = normaliseText(`${town} ${venue || address}`) || `${lat} ${lng}`;
   const isOnline = /^(virtual|en linia|online)$/.test(normaliseText(getLine(record, 'modalitat')));
 
+  const cells = {
+    id: code && `${code} ${placeKey}`,
+    title: getLine(record, 'denominaci'),
+    description: `${getText(record, 'subt_tol')}\n\n${description.replace(LINK_LABEL_PATTERN, '')}`,
+    category: getCategory(`${getLine(record, 'tags_categor_es')},${getLine(record, 'tags_mbits')}`),
+    ...getSchedule(record),
+    venue,
+    address,
+    town,
+    lat,
+    lng,
+    price: getPrice(record, description),
+    url: getUrl(record),
+  };
   return {
-    cells: {
-      id: code && `${code} ${placeKey}`,
-      title: getLine(record, 'denominaci'),
-      description: `${getText(record, 'subt_tol')}\n\n${description}`,
-      category: getCategory(
-        `${getLine(record, 'tags_categor_es')},${getLine(record, 'tags_mbits')}`,
-      ),
-      ...getSchedule(record),
-      venue,
-      address,
-      town,
-      lat,
-      lng,
-      price: getPrice(record, description),
-      url: getUrl(record),
-    },
-    notes: [
-      buildNote('Horari', getText(record, 'horari')),
-      buildNote('Entrades', getText(record, 'entrades')),
-    ],
+    cells,
+    ...buildNotes(record, cells),
     error: isOnline ? 'the activity is online only, so it has no place on the map.' : undefined,
   };
 }

@@ -53,6 +53,16 @@ test('a record becomes an attributed activity that keeps its free texts', async 
   });
 });
 
+test('free texts that give no time or price open the description', async () => {
+  const { description } = await importRecord({
+    descripcio_html: '<p>Un concert.</p><p><a href="https://example.cat">Més informació</a></p>',
+    horari: '17 h i 19 h',
+    entrades: 'De 10 a 25 €',
+  });
+
+  expect(description).toBe('Horari\n17 h i 19 h\n\nEntrades\nDe 10 a 25 €\n\nUn concert.');
+});
+
 test.each([
   [{ gratuita: 'Sí' }, FREE],
   [{ gratuita: 'Sí', entrades: 'Cal reserva prèvia.' }, FREE],
