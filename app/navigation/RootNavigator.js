@@ -5,6 +5,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import DeleteAccountScreen from '../account/DeleteAccountScreen.js';
 import DisplayNameScreen from '../account/DisplayNameScreen.js';
 import SuggestionScreen from '../account/SuggestionScreen.js';
+import ActivityDetailScreen from '../activity/ActivityDetailScreen.js';
 import OriginalPageScreen from '../activity/OriginalPageScreen.js';
 import PhotoViewerScreen from '../activity/PhotoViewerScreen.js';
 import ReportActivityScreen from '../activity/ReportActivityScreen.js';
@@ -43,6 +44,7 @@ export default function RootNavigator() {
       <BottomSheetModalProvider>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="ActivityDetail" component={ActivityDetailScreen} />
           <Stack.Screen name="DisplayName" component={DisplayNameScreen} />
           <Stack.Screen name="Suggestion" component={SuggestionScreen} />
           <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />

@@ -5,7 +5,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import AboutScreen from '../account/AboutScreen.js';
 import AccountScreen from '../account/AccountScreen.js';
-import ActivityDetailScreen from '../activity/ActivityDetailScreen.js';
 import HiddenOrganisersScreen from '../activity/HiddenOrganisersScreen.js';
 import Icon from '../common/components/Icon.js';
 import { colors, TAB_LABEL_STYLE } from '../common/theme.js';
@@ -19,7 +18,7 @@ const TAB_BAR_HEIGHT = 56;
 const Tab = createBottomTabNavigator();
 const Stack = createNativeStackNavigator();
 
-/** Returns a tab's stack: `screens` by route name, the first one initial, plus ActivityDetail. */
+/** Returns a tab's stack: `screens` by route name, the first one initial. */
 function createTabStack(screens) {
   return function TabStack() {
     return (
@@ -27,7 +26,6 @@ function createTabStack(screens) {
         {Object.entries(screens).map(([name, component]) => (
           <Stack.Screen key={name} name={name} component={component} />
         ))}
-        <Stack.Screen name="ActivityDetail" component={ActivityDetailScreen} />
       </Stack.Navigator>
     );
   };

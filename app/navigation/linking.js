@@ -1,18 +1,10 @@
 import { APP_SCHEME } from '@cercavila/functions/domain';
+import { Linking } from 'react-native';
 
-/** `cercavila://activities/<id>` opens the detail, with Explore beneath it. */
+/** `cercavila://activities/<id>` opens the detail over the current screen, which keeps its state. */
 export const linking = {
   prefixes: [`${APP_SCHEME}://`],
-  config: {
-    screens: {
-      Tabs: {
-        screens: {
-          ExploreTab: {
-            initialRouteName: 'Explore',
-            screens: { ActivityDetail: 'activities/:id' },
-          },
-        },
-      },
-    },
-  },
+  // The library's default drops the URL after 150 ms, which a cold start can exceed.
+  getInitialURL: () => Linking.getInitialURL(),
+  config: { initialRouteName: 'Tabs', screens: { ActivityDetail: 'activities/:id' } },
 };

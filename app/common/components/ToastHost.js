@@ -5,8 +5,8 @@ import Toast from 'react-native-toast-message';
 import { colors, spacing, tones } from '../theme.js';
 import Banner from './Banner.js';
 
-// Clears the tab bar with a ScreenFooter above it.
-const BOTTOM_CLEARANCE = 144;
+// Clears the tab bar or a ScreenFooter.
+const BOTTOM_CLEARANCE = 88;
 
 function renderToast({ isVisible, text1, props: { tone, action } }) {
   if (!isVisible) return null;
