@@ -2,11 +2,12 @@ import { systemClock } from '@cercavila/functions/domain';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getLocales } from 'expo-localization';
 import { initializeApp } from 'firebase/app';
-import { getReactNativePersistence, initializeAuth } from 'firebase/auth';
+import { initializeAuth } from 'firebase/auth';
 import { WebView } from 'react-native-webview';
 
 import { deviceCalendar } from './activity/services/deviceCalendar.js';
 import { deviceShareSheet } from './activity/services/deviceShareSheet.js';
+import { createAuthPersistence } from './auth/services/createAuthPersistence.js';
 import { createIdentityProviders } from './auth/services/createIdentityProviders.js';
 import { REQUEST_TIMEOUT_MS } from './common/services/createApiClient.js';
 import { deviceNetwork } from './common/services/deviceNetwork.js';
@@ -24,7 +25,7 @@ export function createDeviceDependencies(config) {
     apiBaseUrl: config.apiBaseUrl,
     requestTimeoutMs: REQUEST_TIMEOUT_MS,
     auth: initializeAuth(initializeApp(config.firebaseConfig), {
-      persistence: getReactNativePersistence(AsyncStorage),
+      persistence: createAuthPersistence(AsyncStorage),
     }),
     identityProviders: createIdentityProviders(config),
     clock: systemClock,

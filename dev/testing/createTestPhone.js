@@ -1,11 +1,8 @@
+import { createAuthPersistence } from '@cercavila/app/auth/services/createAuthPersistence.js';
 import { createApp } from '@cercavila/app/createApp.js';
 import { act, cleanupAsync, renderAsync } from '@testing-library/react-native';
 import { deleteApp, initializeApp } from 'firebase/app';
-import {
-  getReactNativePersistence,
-  initializeAuth,
-  signInWithEmailAndPassword,
-} from 'firebase/auth';
+import { initializeAuth, signInWithEmailAndPassword } from 'firebase/auth';
 import { AppState, Linking } from 'react-native';
 
 import { connectToAuthEmulator, EMULATOR_FIREBASE_CONFIG } from '../emulatorConfig.js';
@@ -27,7 +24,7 @@ function mockEventEmitter(emitter, eventType) {
 
 function createAuth(storage) {
   const firebaseApp = initializeApp(EMULATOR_FIREBASE_CONFIG);
-  const auth = initializeAuth(firebaseApp, { persistence: getReactNativePersistence(storage) });
+  const auth = initializeAuth(firebaseApp, { persistence: createAuthPersistence(storage) });
   connectToAuthEmulator(auth);
   return auth;
 }
