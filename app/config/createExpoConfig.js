@@ -77,6 +77,8 @@ export function createExpoConfig({ assetsDirectory, environment, extra }) {
     },
     android: {
       package: APPLICATION_ID,
+      // A backup would keep the refresh token and unsaved work after sign-out.
+      allowBackup: false,
       adaptiveIcon: {
         foregroundImage: `${assetsDirectory}/adaptive-icon.png`,
         monochromeImage: `${assetsDirectory}/adaptive-icon.png`,

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import useAnnouncement from '../hooks/useAnnouncement.js';
 import { getValidationMessage } from '../i18n/errorMessages.js';
 import { colors, spacing } from '../theme.js';
 import AppText from './AppText.js';
@@ -8,6 +9,9 @@ import AppText from './AppText.js';
 /** Puts a label above a form control, and its hint or the message of `errorKey` below it. */
 export default function Field({ label, hint, errorKey, style, children, ...viewProps }) {
   const { t } = useTranslation();
+  const errorMessage = errorKey && getValidationMessage(t, errorKey);
+  useAnnouncement(errorMessage);
+
   return (
     <View style={[styles.field, style]} {...viewProps}>
       {label && (
@@ -17,8 +21,8 @@ export default function Field({ label, hint, errorKey, style, children, ...viewP
       )}
       {children}
       {errorKey && (
-        <AppText role="alert" aria-live="polite" variant="small" color={colors.dangerText}>
-          {getValidationMessage(t, errorKey)}
+        <AppText role="alert" variant="small" color={colors.dangerText}>
+          {errorMessage}
         </AppText>
       )}
       {hint && !errorKey && (

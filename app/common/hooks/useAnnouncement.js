@@ -4,6 +4,6 @@ import { AccessibilityInfo } from 'react-native';
 /** Has the screen reader speak the message when it appears or changes. */
 export default function useAnnouncement(message) {
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
+    if (message) AccessibilityInfo.announceForAccessibility(message);
   }, [message]);
 }
