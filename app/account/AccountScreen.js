@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
-import useSessionUser from '../auth/hooks/useSessionUser.js';
 import Screen from '../common/components/Screen.js';
 import ScreenScrollView from '../common/components/ScreenScrollView.js';
+import useServices from '../common/hooks/useServices.js';
 import AppLinksGroup from './components/AppLinksGroup.js';
 import LanguageSection from './components/LanguageSection.js';
 import MemberOverview from './components/MemberOverview.js';
@@ -11,15 +12,16 @@ import SignOutGroup from './components/SignOutGroup.js';
 
 export default function AccountScreen() {
   const { t } = useTranslation();
-  const user = useSessionUser();
+  const { user, dataOwnerId } = useStore(useServices().session.store);
+  const hasLapsed = !user && dataOwnerId !== null;
 
   return (
     <Screen title={t('common.tabs.account')}>
       <ScreenScrollView>
-        {user ? <MemberOverview user={user} /> : <SignInInvitation />}
+        {user ? <MemberOverview user={user} /> : <SignInInvitation hasLapsed={hasLapsed} />}
         <LanguageSection />
         <AppLinksGroup />
-        {user && <SignOutGroup />}
+        {(user || hasLapsed) && <SignOutGroup hasLapsed={hasLapsed} />}
       </ScreenScrollView>
     </Screen>
   );

@@ -21,7 +21,8 @@ export default function DeleteAccountScreen() {
   const { mutate, isPending, error } = useAccountDeletion();
   const [confirmation, setConfirmation] = useState('');
   const canDelete = isOnline && !isPending && confirmation.trim() === CONFIRMATION_WORD;
-  const handleDelete = () => canDelete && mutate();
+  const handleDelete = () => canDelete && mutate({ shouldSkipRevocation: false });
+  const handleSkipRevocation = () => canDelete && mutate({ shouldSkipRevocation: true });
 
   return (
     <Screen title={t('account.deletion.title')} exitButton="back">
@@ -37,7 +38,11 @@ export default function DeleteAccountScreen() {
           onChangeText={setConfirmation}
         />
         {isOnline ? (
-          <DeletionErrorBanner error={error} onRetry={handleDelete} />
+          <DeletionErrorBanner
+            error={error}
+            onRetry={handleDelete}
+            onSkipRevocation={handleSkipRevocation}
+          />
         ) : (
           <Banner tone="neutral" icon="cloud-offline" message={t('account.deletion.offline')} />
         )}

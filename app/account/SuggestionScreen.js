@@ -19,12 +19,12 @@ const formSchema = suggestionSchema.pick({ message: true }).extend({ agendaUrl: 
 
 export default function SuggestionScreen() {
   const { t } = useTranslation();
-  const { sendSuggestion, isPending, isSuccess, error } = useSendSuggestion();
+  const { submitValues, isPending, isSuccess, error } = useSendSuggestion();
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { message: '', agendaUrl: '' },
   });
-  const handleSend = handleSubmit(sendSuggestion);
+  const handleSend = handleSubmit(submitValues);
 
   return (
     <Screen title={t('suggestion.title')} exitButton="back">

@@ -3,7 +3,7 @@ import { OAuthProvider } from 'firebase/auth';
 
 /**
  * Returns a provider that answers at once, with a JSON ID token that only the Auth emulator accepts.
- * Assign its `claims`, and its `outcome`: `authorised`, `cancelled` or `refused`.
+ * Assign its `claims`, its `outcome` (`authorised`, `cancelled` or `refused`) or a `revocationError`.
  * `displayName` is sent with the next authorisation only, as Apple does.
  */
 function createFakeProvider(providerId, { claims, displayName }) {
@@ -12,6 +12,7 @@ function createFakeProvider(providerId, { claims, displayName }) {
     displayName,
     outcome: 'authorised',
     revocationCount: 0,
+    revocationError: null,
     requestAuthorisation,
   };
 
@@ -25,6 +26,7 @@ function createFakeProvider(providerId, { claims, displayName }) {
       credential: new OAuthProvider(providerId).credential({ idToken }),
       displayName: provider.displayName,
       async revokeTokens() {
+        if (provider.revocationError) throw provider.revocationError;
         provider.revocationCount += 1;
       },
     };

@@ -5,6 +5,7 @@ import { addFavourite } from '../testing/activityActions.js';
 import {
   openSignIn,
   selectLanguage,
+  signInWithEmail,
   signOut,
   submitAccountDeletion,
   waitUntilSignInCloses,
@@ -32,6 +33,12 @@ async function launchAsMember() {
 
 async function readUserField({ id }, field) {
   return (await backend.db.collection('users').doc(id).get()).get(field);
+}
+
+function findStoredUserData({ id, email, displayName }) {
+  const storedText = JSON.stringify([...phone.dependencies.storage.entries]);
+  const userValues = [id, email, displayName, 'refreshToken', 'isFavourite'];
+  return userValues.filter((value) => storedText.includes(value));
 }
 
 async function revokeSession({ id }) {
@@ -84,6 +91,17 @@ describe('session', () => {
     await expectText('You’ve been signed out');
   });
 
+  test('that lapsed lets the user remove their data from storage', async () => {
+    const user = await launchAsMember();
+    await backend.auth.deleteUser(user.id);
+    await phone.resumeApp();
+
+    await pressButton('Remove my data from this phone');
+
+    await expectText('Your data has been removed from this phone.');
+    expect(findStoredUserData(user)).toEqual([]);
+  });
+
   test('sign-out asks about an unsynced favourite, and leaves nothing in storage', async () => {
     const { title } = await backend.createPublishedActivity();
     const user = await launchAsMember();
@@ -96,10 +114,7 @@ describe('session', () => {
     await pressButton('Sign out anyway');
 
     await expectText('You’ve signed out.');
-    const storedText = JSON.stringify([...phone.dependencies.storage.entries]);
-    for (const value of [user.id, user.email, user.displayName, 'refreshToken', 'isFavourite']) {
-      expect(storedText).not.toContain(value);
-    }
+    expect(findStoredUserData(user)).toEqual([]);
   });
 });
 
@@ -117,6 +132,21 @@ describe('profile', () => {
 
     await expectText('Anna Vila');
     expect(await readUserField(user, 'displayName')).toBe('Anna Vila');
+  });
+
+  test('keeps a typed name through the sign-in after a lapse', async () => {
+    const user = await launchAsMember();
+    await pressButton('Edit name');
+    await fillField('Name', 'Anna Vila');
+    await revokeSession(user);
+    await phone.resumeApp();
+    await expectText(/Your session has ended/);
+
+    await pressButton('Save');
+    await signInWithEmail(user);
+    await pressButton('Save');
+
+    await expectText('Anna Vila');
   });
 
   test('sends a language chosen offline after a restart and a reconnect', async () => {
@@ -185,14 +215,28 @@ describe('deletion', () => {
     });
   });
 
-  test('deletes nothing if another Apple Account confirms', async () => {
-    const apple = await launchAsAppleUser();
-    assignProviderUser(apple);
+  test.each([
+    ['cancels', (apple) => (apple.outcome = 'cancelled')],
+    ['confirms with another Apple Account', (apple) => assignProviderUser(apple)],
+  ])('deletes nothing if the user %s', async (description, changeProvider) => {
+    changeProvider(await launchAsAppleUser());
 
     await submitAccountDeletion();
 
-    await expectText(/Confirm with the Apple Account/);
+    await expectText('We couldn’t disconnect Apple');
     expect(phone.network.getRequests('deleteAccount')).toEqual([]);
+  });
+
+  test('can go on without a revocation that is refused', async () => {
+    const apple = await launchAsAppleUser();
+    apple.revocationError = new Error('INVALID_IDP_RESPONSE');
+    const warn = jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+    await submitAccountDeletion();
+
+    await pressButton('Delete without disconnecting');
+
+    await expectText(DELETED_MESSAGE);
+    expect(warn).toHaveBeenCalledWith(expect.any(String), apple.revocationError);
   });
 
   test('says that a deletion which timed out can be resumed', async () => {

@@ -116,6 +116,21 @@ export function describeIdentityProviders(context) {
     await expect(context.authorise('google')).rejects.toThrow('invalid_grant');
   });
 
+  test('google joins the verified password account that has its address', async () => {
+    const { id, email } = await context.backend.createMember();
+    await context.backend.auth.updateUser(id, { emailVerified: true });
+    context.provider.user.email = email;
+    const { credential } = await context.authorise('google');
+
+    const { user } = await signInWithCredential(context.auth, credential);
+
+    expect(user.uid).toBe(id);
+    expect(user.providerData).toMatchObject([
+      { providerId: 'password' },
+      { providerId: 'google.com' },
+    ]);
+  });
+
   test('apple returns displayName with the first authorisation only', async () => {
     expect((await context.authorise('apple')).displayName).toBe('Núria Vilà');
     expect((await context.authorise('apple')).displayName).toBe('');
@@ -132,6 +147,6 @@ export function describeIdentityProviders(context) {
   test('apple rejects if the revocation is refused', async () => {
     const { revokeTokens } = await context.authorise('apple');
 
-    await expect(revokeTokens('')).rejects.toThrow('status 400');
+    await expect(revokeTokens('')).rejects.toThrow('returned 400');
   });
 }

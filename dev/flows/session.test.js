@@ -15,8 +15,9 @@ import { connectToAuthEmulator, EMULATOR_FIREBASE_CONFIG } from '../emulatorConf
 import { createMemoryStorage } from '../fakes/createMemoryStorage.js';
 import { respondWithAuthError } from '../testing/authEmulator.js';
 import { createFakeNetwork } from '../testing/createFakeNetwork.js';
+import { getNativeModuleMock } from '../testing/getNativeModuleMock.js';
 
-let storage, network, auth, session, user;
+let storage, network, auth, queryClient, session, user;
 
 async function createMember() {
   return (await importInNode('@cercavila/functions/testing/userFactories.js')).createMember();
@@ -27,18 +28,14 @@ async function startSession({ requestTimeoutMs = REQUEST_TIMEOUT_MS } = {}) {
   auth = initializeAuth(initializeApp(EMULATOR_FIREBASE_CONFIG), { persistence });
   connectToAuthEmulator(auth);
   const i18n = { t: (key) => key };
-  session = createSession({
-    auth,
-    storage,
-    i18n,
-    requestTimeoutMs,
-    queryClient: createQueryClient(),
-  });
+  queryClient = createQueryClient();
+  session = createSession({ auth, storage, i18n, requestTimeoutMs, queryClient });
   await session.store.hydration;
 }
 
 function stopSession() {
   session.dispose();
+  queryClient.clear();
   return deleteApp(auth.app);
 }
 
@@ -167,6 +164,50 @@ describe('onUserDataClear', () => {
     await signIn(await createMember());
 
     expect(listener.mock.results).toEqual([{ type: 'return', value: null }]);
+  });
+});
+
+describe('signOut', () => {
+  beforeEach(() => signIn(user));
+
+  test('removes the cached queries, also that of a draft', async () => {
+    queryClient.setQueryData(['member', user.id, 'account'], user);
+    queryClient.setQueryData(['activity', 'draft-id'], { status: 'draft' });
+
+    await session.signOut();
+
+    expect(queryClient.getQueryCache().getAll()).toEqual([]);
+  });
+
+  test('empties the image cache', async () => {
+    const clearDiskCache = getNativeModuleMock('ExpoImage').clearDiskCache.mockClear();
+
+    await session.signOut();
+
+    expect(clearDiskCache).toHaveBeenCalledTimes(1);
+  });
+
+  test('completes if a listener rejects', async () => {
+    const error = new Error('Failed to delete a file');
+    const warn = jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+    session.onUserDataClear(() => Promise.reject(error));
+
+    await session.signOut();
+
+    expect(warn).toHaveBeenCalledWith(expect.any(String), error);
+  });
+
+  test('runs the listeners at the next start if the app was killed during them', async () => {
+    session.onUserDataClear(() => new Promise(() => {}));
+    session.signOut();
+    await stopSession();
+    const listener = jest.fn();
+
+    const start = startSession();
+    session.onUserDataClear(listener);
+    await start;
+
+    expect(listener).toHaveBeenCalledTimes(1);
   });
 });
 

@@ -1,7 +1,6 @@
 import { AppState, Linking } from 'react-native';
 
-// jest-expo gives each importer a wrapper around these mocks of the native modules.
-const { requireNativeModule } = jest.requireActual('expo-modules-core');
+import { getNativeModuleMock } from './getNativeModuleMock.js';
 
 async function fetchJson(url, options) {
   const response = await fetch(url, options);
@@ -22,17 +21,19 @@ async function followAuthorisation(provider, authorisationUrl) {
   return headers.get('Location');
 }
 
-function emitToLastListener(emitter, event) {
-  emitter.addEventListener.mock.lastCall[1](event);
+function emitEvent(emitter, event) {
+  emitter.addEventListener.mock.calls.forEach(([, listener]) => listener(event));
+  emitter.addEventListener.mockClear();
 }
 
 /**
  * Connects the native side of expo-web-browser and expo-apple-authentication to the mock provider,
- * so that their JavaScript runs as on a phone. Set `isCancelling` of the result to close the prompt.
+ * so that their JavaScript runs as on a phone. Set `isCancelling` of the result to close the prompt,
+ * and `isDeepLinkLate` to have Android resume the app before it delivers the deep link.
  */
 export function mockAuthorisationModules(provider) {
-  const prompt = { isCancelling: false };
-  const webBrowser = requireNativeModule('ExpoWebBrowser');
+  const prompt = { isCancelling: false, isDeepLinkLate: false };
+  const webBrowser = getNativeModuleMock('ExpoWebBrowser');
 
   // iOS: ASWebAuthenticationSession returns the URL.
   webBrowser.openAuthSessionAsync.mockImplementation(async (url) =>
@@ -44,13 +45,15 @@ export function mockAuthorisationModules(provider) {
   // Android: a Custom Tab opens, and the app resumes with or without a deep link.
   webBrowser.openBrowserAsync.mockImplementation(async (url) => {
     if (!prompt.isCancelling) {
-      emitToLastListener(Linking, { url: await followAuthorisation(provider, url) });
+      const event = { url: await followAuthorisation(provider, url) };
+      if (prompt.isDeepLinkLate) setTimeout(() => emitEvent(Linking, event));
+      else emitEvent(Linking, event);
     }
-    emitToLastListener(AppState, 'active');
+    emitEvent(AppState, 'active');
     return { type: 'opened' };
   });
 
-  requireNativeModule('ExpoAppleAuthentication').requestAsync.mockImplementation(
+  getNativeModuleMock('ExpoAppleAuthentication').requestAsync.mockImplementation(
     async (options) => {
       if (prompt.isCancelling || provider.overrides.error) {
         const code = prompt.isCancelling ? 'ERR_REQUEST_CANCELED' : 'ERR_REQUEST_FAILED';

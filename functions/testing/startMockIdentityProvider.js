@@ -60,7 +60,8 @@ function createAuthorisationServer() {
       assert.equal(hashText(body.code_verifier, 'base64url'), grant.codeChallenge);
       return { id_token: grant.idToken };
     },
-    '/auth/authorize'({ query }) {
+    '/auth/authorize'({ query, url }) {
+      assert.match(url, /scope=name%20email/);
       assert.equal(query.client_id, APPLE_CLIENT.appleServiceId);
       assert.equal(query.response_type, 'code id_token');
       assert.equal(query.response_mode, 'form_post');

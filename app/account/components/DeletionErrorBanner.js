@@ -5,7 +5,7 @@ import useSessionUser from '../../auth/hooks/useSessionUser.js';
 import Banner from '../../common/components/Banner.js';
 import ErrorBanner from '../../common/components/ErrorBanner.js';
 
-export default function DeletionErrorBanner({ error, onRetry }) {
+export default function DeletionErrorBanner({ error, onRetry, onSkipRevocation }) {
   const { t } = useTranslation();
   const user = useSessionUser();
   const runMemberAction = useMemberAction();
@@ -20,7 +20,14 @@ export default function DeletionErrorBanner({ error, onRetry }) {
         />
       );
     case 'oauth_failed':
-      return <Banner tone="danger" message={t('account.deletion.appleFailed')} />;
+      return (
+        <Banner
+          tone="warning"
+          title={t('account.deletion.appleFailed.title')}
+          message={t('account.deletion.appleFailed.message')}
+          action={{ label: t('account.deletion.appleFailed.action'), onPress: onSkipRevocation }}
+        />
+      );
     case 'unauthenticated':
       return user ? null : (
         <Banner

@@ -1,19 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useStore } from 'zustand';
 
 import useMemberAction from '../../auth/hooks/useMemberAction.js';
 import AppText from '../../common/components/AppText.js';
 import Bunting from '../../common/components/Bunting.js';
 import Button from '../../common/components/Button.js';
 import Card from '../../common/components/Card.js';
-import useServices from '../../common/hooks/useServices.js';
 import { colors, spacing } from '../../common/theme.js';
 
-export default function SignInInvitation() {
+export default function SignInInvitation({ hasLapsed }) {
   const { t } = useTranslation();
   const runMemberAction = useMemberAction();
-  const hasLapsed = useStore(useServices().session.store, (state) => state.dataOwnerId !== null);
   const textKey = hasLapsed ? 'account.lapsed' : 'account.invitation';
   const buntingWidth = useWindowDimensions().width / 2 - spacing.lg;
 

@@ -10,17 +10,21 @@ import useServices from '../../common/hooks/useServices.js';
 import { colors } from '../../common/theme.js';
 import { showToast } from '../../common/utils/showToast.js';
 
-/** Sign out, which asks first if it would discard unsynced data, and Delete account. */
-export default function SignOutGroup() {
+/**
+ * Sign out, which asks first if it would discard unsynced data, and Delete account.
+ * A lapsed session keeps its data on the phone, so it can still sign out to remove that data.
+ */
+export default function SignOutGroup({ hasLapsed }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { session, favourites, unsavedWork } = useServices();
   const [warningKeys, setWarningKeys] = useState([]);
+  const textKey = hasLapsed ? 'account.dataRemoval' : 'account.signOut';
   const closeDialog = () => setWarningKeys([]);
 
   async function signOut() {
     await session.signOut();
-    showToast(t('account.signOut.succeeded'));
+    showToast(t(`${textKey}.succeeded`));
   }
 
   function handleSignOutPress() {
@@ -37,24 +41,26 @@ export default function SignOutGroup() {
       <ListGroup>
         <ListRow
           icon="log-out-outline"
-          label={t('account.signOut.action')}
+          label={t(`${textKey}.action`)}
           trailingIcon={null}
           onPress={handleSignOutPress}
         />
-        <ListRow
-          icon="trash-outline"
-          label={t('account.deletion.title')}
-          color={colors.dangerText}
-          onPress={() => navigation.navigate('DeleteAccount')}
-        />
+        {!hasLapsed && (
+          <ListRow
+            icon="trash-outline"
+            label={t('account.deletion.title')}
+            color={colors.dangerText}
+            onPress={() => navigation.navigate('DeleteAccount')}
+          />
+        )}
       </ListGroup>
       {warningKeys.length > 0 && (
         <Dialog
-          title={t('account.signOut.question')}
+          title={t(`${textKey}.question`)}
           message={warningKeys.map((key) => t(key)).join(' ')}
           onDismiss={closeDialog}
         >
-          <Button variant="danger" label={t('account.signOut.confirm')} onPress={signOut} />
+          <Button variant="danger" label={t(`${textKey}.confirm`)} onPress={signOut} />
           <Button variant="secondary" label={t('common.cancel')} onPress={closeDialog} />
         </Dialog>
       )}

@@ -16,8 +16,7 @@ export default function useAccountDeletion() {
 
   return useMutation({
     mutationFn: deleteAccount,
-    onSuccess(isDeleted) {
-      if (!isDeleted) return;
+    onSuccess() {
       // Cached searches can list the activities of the deleted organiser.
       services.queryClient.invalidateQueries();
       navigation.reset({ routes: [{ name: 'Tabs' }] });

@@ -24,8 +24,9 @@ export function createAccount({ storage, session, apiClient, queryClient, auth, 
       if (isTransientError(error) || error.status === 401) return;
       console.warn('updateUser refused pendingChanges', error);
     }
-    if (store.getState().pendingChanges === pendingChanges)
+    if (store.getState().pendingChanges === pendingChanges) {
       store.setState({ pendingChanges: null });
+    }
   }
 
   function syncChanges() {
@@ -53,8 +54,9 @@ export function createAccount({ storage, session, apiClient, queryClient, auth, 
 
   function handleQueryEvent({ action, query }) {
     const isAccountQuery = query.queryHash === hashKey(getAccountQueryKey(getUserId()));
-    if (isAccountQuery && action?.type === 'success')
+    if (isAccountQuery && action?.type === 'success') {
       store.setState({ cachedUser: query.state.data });
+    }
   }
 
   // Firebase writes its verification and reset e-mails in this language.

@@ -1,19 +1,19 @@
-import { ApiError } from '@cercavila/functions/domain';
-
 import { createApiClient } from '../../common/services/createApiClient.js';
 import { runWithTimeout } from '../../common/utils/runWithTimeout.js';
+import { revokeAppleTokens } from './revokeAppleTokens.js';
 
 function findAppleSubject({ providerData }) {
   return providerData.find(({ providerId }) => providerId === 'apple.com')?.uid;
 }
 
 /**
- * Returns `deleteAccount()`, which resumes its own interrupted calls. It resolves to true only when
- * the server confirms the deletion, and to false if the user cancels Apple's confirmation.
+ * Returns `deleteAccount({ shouldSkipRevocation })`, which resumes its own interrupted calls and
+ * resolves only when the server confirms the deletion. Apple requires the revocation of its tokens
+ * where that is possible, and the deletion in any case.
  */
 export function createAccountDeletion(services) {
-  const { apiClient, session, identityProviders, requestTimeoutMs } = services;
-  let revokedAppleSubject = null;
+  const { apiClient, session, requestTimeoutMs } = services;
+  let handledAppleSubject = null;
   let lastIdToken = null;
 
   async function requestDeletion() {
@@ -29,29 +29,18 @@ export function createAccountDeletion(services) {
     }
   }
 
-  /** Revocation needs a fresh authorisation code. Returns false if the user cancels. */
-  async function revokeAppleTokens() {
+  async function revokeAppleTokensOnce(shouldSkipRevocation) {
     const subject = await runWithTimeout(requestTimeoutMs, () =>
       session.runAsUser(findAppleSubject),
     );
-    if (!subject || subject === revokedAppleSubject) return true;
-
-    const authorisation = await identityProviders.apple.requestAuthorisation(services);
-    if (!authorisation) return false;
-    if (authorisation.subject !== subject) {
-      throw new ApiError('oauth_failed', 'The authorised Apple ID is not linked to this account');
-    }
-    await runWithTimeout(requestTimeoutMs, async () =>
-      authorisation.revokeTokens(await session.getIdToken()),
-    );
-    revokedAppleSubject = subject;
-    return true;
+    if (!subject || subject === handledAppleSubject) return;
+    if (!shouldSkipRevocation) await revokeAppleTokens(services, subject);
+    handledAppleSubject = subject;
   }
 
-  return async function deleteAccount() {
-    if (session.store.getState().user && !(await revokeAppleTokens())) return false;
+  return async function deleteAccount({ shouldSkipRevocation }) {
+    if (session.store.getState().user) await revokeAppleTokensOnce(shouldSkipRevocation);
     await requestDeletion();
     await session.signOut();
-    return true;
   };
 }

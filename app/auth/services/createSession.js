@@ -7,6 +7,7 @@ import { showToast } from '../../common/utils/showToast.js';
 import { toSessionError } from '../utils/authErrors.js';
 import { createSessionStore } from './createSessionStore.js';
 import { createSignInGate } from './createSignInGate.js';
+import { createUserDataCleaner } from './createUserDataCleaner.js';
 import { guardUserRestoration } from './guardUserRestoration.js';
 
 /** Returns the session: who is signed in, their ID token, and the lifetime of their local data. */
@@ -14,14 +15,8 @@ export function createSession({ auth, storage, queryClient, i18n, requestTimeout
   const store = createSessionStore(storage);
   const signInGate = createSignInGate({ auth, requestTimeoutMs });
   const removeRestorationGuard = guardUserRestoration(auth);
-  const dataClearListeners = new Set();
+  const { clearUserData, subscribe } = createUserDataCleaner({ store, queryClient });
   let cachedToken = null;
-
-  async function clearUserData() {
-    queryClient.removeQueries({ queryKey: ['member'] });
-    await Promise.all([...dataClearListeners].map((listener) => listener()));
-    store.setState({ dataOwnerId: null });
-  }
 
   async function startSession({ uid, email, emailVerified }) {
     const { user: storedUser, dataOwnerId } = store.getState();
@@ -31,6 +26,7 @@ export function createSession({ auth, storage, queryClient, i18n, requestTimeout
       user: shallow(user, storedUser) ? storedUser : user,
       isEmailVerified: emailVerified,
       dataOwnerId: uid,
+      isSignOutPending: false,
     });
     refreshCachedToken();
   }
@@ -60,10 +56,12 @@ export function createSession({ auth, storage, queryClient, i18n, requestTimeout
   async function restoreSession() {
     await store.hydration;
     if (store.getState().isSignOutPending) endSession();
+    if (store.getState().isDataClearPending) await clearUserData();
     await auth.authStateReady();
     removeRestorationGuard();
-    if (auth.currentUser && !store.getState().isSignOutPending)
+    if (auth.currentUser && !store.getState().isSignOutPending) {
       await startSession(auth.currentUser);
+    }
   }
 
   /** Returns the result of `operation(firebaseUser)`, or rejects with an ApiError. */
@@ -117,10 +115,7 @@ export function createSession({ auth, storage, queryClient, i18n, requestTimeout
       return user;
     },
     /** `listener` runs on sign-out and before another user's session, never on expiry. */
-    onUserDataClear(listener) {
-      dataClearListeners.add(listener);
-      return () => dataClearListeners.delete(listener);
-    },
+    onUserDataClear: subscribe,
     dispose: () => disposers.forEach((dispose) => dispose()),
   };
 }

@@ -1,7 +1,10 @@
 /**
  * While it restores the stored user, Firebase erases that user after any failure other than a
- * network error, and it has no option to change this. Until the returned function is called, a
- * 429 or 5xx response of the Auth service therefore rejects as a network error does.
+ * network error. Until the returned function is called, a 429 or 5xx response of the Auth service
+ * therefore rejects as a network error does.
+ *
+ * No public API does this: initializeAuth takes no fetch, a restoration skips beforeAuthStateChanged,
+ * and a custom storage cannot tell an outage from a revocation or put the user back.
  */
 export function guardUserRestoration({ config: { apiHost, tokenApiHost } }) {
   const originalFetch = globalThis.fetch;

@@ -32,7 +32,8 @@ export function getPendingLink(error, providerName) {
   if (error.code !== 'auth/account-exists-with-different-credential') return null;
   // Firebase accepts Apple's nonce once, so the error carries a credential that replaces it.
   const credential = OAuthProvider.credentialFromError(error);
-  return { providerName, email: error.customData.email.toLowerCase(), credential };
+  const email = error.customData.email?.toLowerCase();
+  return email && credential ? { providerName, email, credential } : null;
 }
 
 /** Adds the provider of pendingLink to the user, unless they signed in to another address. */

@@ -9,8 +9,10 @@ const ENDED_SESSION_CODES = [
 ];
 
 // Which of these Firebase returns depends on the project's e-mail enumeration protection.
+// `user-disabled` comes with any password, so a message of its own would reveal the account.
 const WRONG_CREDENTIALS_CODES = [
   'auth/invalid-credential',
+  'auth/user-disabled',
   'auth/user-not-found',
   'auth/wrong-password',
 ];

@@ -39,6 +39,8 @@ test.each([
   ['auth/invalid-credential', 'email', { field: 'password', errorKey: 'wrongCredentials' }],
   ['auth/wrong-password', 'email', { field: 'password', errorKey: 'wrongCredentials' }],
   ['auth/user-not-found', 'email', { field: 'password', errorKey: 'wrongCredentials' }],
+  ['auth/user-disabled', 'email', { field: 'password', errorKey: 'wrongCredentials' }],
+  ['auth/user-disabled', 'apple', { messageKey: 'auth.errors.accountDisabled' }],
   ['auth/weak-password', 'email', { field: 'password', errorKey: 'passwordWeak' }],
   ['auth/internal-error', 'email', { messageKey: 'errors.internal', isUnexpected: true }],
   ['auth/invalid-credential', 'apple', { messageKey: 'auth.errors.appleRefused', canRetry: false }],

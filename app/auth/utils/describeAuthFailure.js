@@ -13,8 +13,16 @@ const GENERAL_FAILURES = {
   internal: { messageKey: 'errors.internal', canRetry: true },
   'auth/network-request-failed': { messageKey: 'errors.network', canRetry: true },
   'auth/too-many-requests': { messageKey: 'auth.errors.tooManyAttempts', canRetry: false },
-  'auth/user-disabled': { messageKey: 'auth.errors.accountDisabled', canRetry: false },
 };
+
+function describeProviderFailure({ code }, providerName) {
+  // The provider has identified the user, so they may learn the state of their account.
+  if (code === 'auth/user-disabled') {
+    return { messageKey: 'auth.errors.accountDisabled', canRetry: false };
+  }
+  const isUnexpected = code !== 'oauth_failed';
+  return { messageKey: `auth.errors.${providerName}Refused`, canRetry: false, isUnexpected };
+}
 
 /**
  * Returns `{ field, errorKey }` for an error that belongs to an input, and
@@ -24,10 +32,7 @@ const GENERAL_FAILURES = {
  */
 export function describeAuthFailure(error, method) {
   if (GENERAL_FAILURES[error.code]) return GENERAL_FAILURES[error.code];
-  if (method !== 'email') {
-    const isUnexpected = error.code !== 'oauth_failed';
-    return { messageKey: `auth.errors.${method}Refused`, canRetry: false, isUnexpected };
-  }
+  if (method !== 'email') return describeProviderFailure(error, method);
   if (isWrongCredentialsError(error)) return { field: 'password', errorKey: 'wrongCredentials' };
   return FIELD_FAILURES[error.code] ?? { ...GENERAL_FAILURES.internal, isUnexpected: true };
 }

@@ -3,8 +3,13 @@ import { randomUUID } from 'node:crypto';
 import { continueWith, pressFirstFavourite, scrollToText } from '../authSteps.js';
 import { fillField, openTab, pressButton } from '../userSteps.js';
 
+async function confirmDeletion(scene) {
+  await scene.page.getByRole('textbox', { name: 'DELETE' }).fill('DELETE');
+  await pressButton(scene, 'account.deletion.submit');
+}
+
 export async function captureAccountVisitor(scene) {
-  const { openApp, capture } = scene;
+  const { page, openApp, capture } = scene;
   await openApp();
   await openTab(scene, 'account');
   await capture('account-visitor');
@@ -14,6 +19,18 @@ export async function captureAccountVisitor(scene) {
   await continueWith(scene, 'apple', { email, email_verified: true });
   await scrollToText(scene, 'account.organiser.become');
   await capture('account-apple');
+
+  await page.evaluate(() => {
+    globalThis.previewDependencies.identityProviders.apple.outcome = 'refused';
+  });
+  await pressButton(scene, 'account.deletion.title');
+  await confirmDeletion(scene);
+  await scrollToText(scene, 'account.deletion.appleFailed.action');
+  await capture('account-delete-apple-failed');
+
+  await page.context().setOffline(true);
+  await scrollToText(scene, 'account.deletion.offline');
+  await capture('account-delete-offline');
 }
 
 export async function captureAccountMember(scene) {
@@ -59,8 +76,7 @@ export async function captureAccountDeletion(scene) {
   await capture('account-delete');
 
   await page.route(/deleteAccount/, () => {});
-  await page.getByRole('textbox', { name: 'DELETE' }).fill('DELETE');
-  await pressButton(scene, 'account.deletion.submit');
+  await confirmDeletion(scene);
   await capture('account-delete-pending');
   await scrollToText(scene, 'account.deletion.unfinished');
   await capture('account-delete-unfinished');
@@ -73,4 +89,8 @@ export async function captureAccountDeletion(scene) {
 
   await pressButton(scene, 'common.back');
   await capture('account-session-ended');
+
+  await page.getByText(scene.t('errors.unauthenticated')).waitFor({ state: 'hidden' });
+  await scrollToText(scene, 'account.dataRemoval.action');
+  await capture('account-data-removal');
 }

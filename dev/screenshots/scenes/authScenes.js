@@ -50,9 +50,7 @@ export async function captureAuthForms(scene) {
 export async function captureAuthFailures(scene) {
   const { page, capture, backend } = scene;
   const user = await backend.createMember();
-  await scene.openApp({
-    requestTimeoutMs: 5000,
-  });
+  await scene.openApp({ requestTimeoutMs: 5000 });
   await openSignIn(scene);
 
   await continueWith(scene, 'google', { outcome: 'refused' });
@@ -63,13 +61,13 @@ export async function captureAuthFailures(scene) {
   await capture('auth-link');
 
   await backend.auth.updateUser(user.id, { disabled: true });
-  await submitCredentials(scene, 'signIn', user);
+  await continueWith(scene, 'google', { email: user.email, email_verified: true });
   await scrollToText(scene, 'auth.errors.accountDisabled');
   await capture('auth-disabled');
 
   const json = { error: { message: 'TOO_MANY_ATTEMPTS_TRY_LATER' } };
   await page.route(/signInWithPassword/, (route) => route.fulfill({ status: 400, json }));
-  await pressButton(scene, 'auth.signIn.submit');
+  await submitCredentials(scene, 'signIn', user);
   await scrollToText(scene, 'auth.errors.tooManyAttempts');
   await capture('auth-too-many-attempts');
 

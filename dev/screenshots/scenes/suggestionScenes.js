@@ -1,3 +1,4 @@
+import { scrollToText } from '../authSteps.js';
 import { fillField, openTab, pressButton } from '../userSteps.js';
 
 export async function captureSuggestion(scene) {
@@ -15,6 +16,13 @@ export async function captureSuggestion(scene) {
   await capture('suggestion-discard');
 
   await pressButton(scene, 'common.discard.keepEditing');
+  const json = { error: { code: 'suggestion_limit' } };
+  await page.route(/sendSuggestion/, (route) => route.fulfill({ status: 429, json }));
+  await pressButton(scene, 'suggestion.send');
+  await scrollToText(scene, 'errors.suggestion_limit');
+  await capture('suggestion-limit');
+
+  await page.unroute(/sendSuggestion/);
   await pressButton(scene, 'suggestion.send');
   await page.getByText(t('suggestion.sent')).waitFor();
   await capture('suggestion-sent');

@@ -1,7 +1,8 @@
-import { ApiError, OAUTH_REDIRECT_URL } from '@cercavila/functions/domain';
+import { ApiError } from '@cercavila/functions/domain';
 import { AuthRequest } from 'expo-auth-session';
 import { randomUUID } from 'expo-crypto';
-import { openAuthSessionAsync } from 'expo-web-browser';
+
+import { openAuthorisationPage } from './openAuthorisationPage.js';
 
 const APPLE_CANCELLED_ERROR = 'user_cancelled_authorize';
 
@@ -15,10 +16,11 @@ const APPLE_CANCELLED_ERROR = 'user_cancelled_authorize';
 export async function authoriseInBrowser(authorizationEndpoint, requestConfig) {
   const request = new AuthRequest({ ...requestConfig, state: randomUUID() });
   const url = await request.makeAuthUrlAsync({ authorizationEndpoint });
-  const result = await openAuthSessionAsync(url, OAUTH_REDIRECT_URL);
-  if (result.type !== 'success') return null;
+  // AuthRequest encodes a space as `+`, and Apple requires `%20` between scopes.
+  const returnUrl = await openAuthorisationPage(url.replaceAll('+', '%20'));
+  if (!returnUrl) return null;
 
-  const { params, error } = request.parseReturnUrl(result.url);
+  const { params, error } = request.parseReturnUrl(returnUrl);
   if (error?.code === APPLE_CANCELLED_ERROR) return null;
   if (error) {
     throw new ApiError('oauth_failed', `Authorisation failed: ${error.code}`, { cause: error });

@@ -1,5 +1,3 @@
-import { ApiError } from '@cercavila/functions/domain';
-
 const REVOKE_URL = 'https://identitytoolkit.googleapis.com/v2/accounts:revokeToken';
 
 /**
@@ -20,10 +18,8 @@ export async function revokeAppleCode({ apiKey, firebaseIdToken, code, redirectU
       idToken: firebaseIdToken,
       redirectUri,
     }),
-  }).catch((cause) => {
-    throw new ApiError('network', `POST ${REVOKE_URL} failed: ${cause.message}`, { cause });
   });
   if (!response.ok) {
-    throw new ApiError('internal', `POST ${REVOKE_URL} returned status ${response.status}`);
+    throw new Error(`POST ${REVOKE_URL} returned ${response.status}: ${await response.text()}`);
   }
 }
