@@ -9,16 +9,18 @@ import AuthNotices from './components/AuthNotices.js';
 import EmailForm from './components/EmailForm.js';
 import ProviderButtons from './components/ProviderButtons.js';
 import useHardwareBack from './hooks/useHardwareBack.js';
+import useReturnAfterSignIn from './hooks/useReturnAfterSignIn.js';
 import useSignInFlow from './hooks/useSignInFlow.js';
 
 /** Open it through useMemberAction. It runs `route.params.pendingAction` once the user is in. */
 export default function SignInScreen({ route }) {
   const { pendingAction } = route.params;
-  const flow = useSignInFlow(pendingAction);
+  const flow = useSignInFlow();
   const { mode, pendingMethod, failure, changeMode } = flow;
   const isSignIn = mode === 'signIn';
   const handleBack = isSignIn ? undefined : () => changeMode('signIn');
   useHardwareBack(handleBack);
+  useReturnAfterSignIn(pendingAction);
 
   return (
     <Screen exitButton={isSignIn ? 'close' : 'back'} onExit={handleBack}>

@@ -93,6 +93,18 @@ test('the OAuth redirect, which the navigator also receives, keeps the pending a
   expect(await screen.findByLabelText(getRemoveFavouriteLabel(title))).toBeOnTheScreen();
 });
 
+test('a sign-in screen that a deep link covered closes if the user signed in meanwhile', async () => {
+  const linkedActivity = await backend.createPublishedActivity({ title: 'Correfoc' });
+  await requestFavourite();
+  await phone.openUrl(`cercavila://activities/${linkedActivity.id}`);
+  await addFavourite(linkedActivity.title);
+  await signInWithGoogle();
+
+  await pressButton('Back');
+
+  expect(await screen.findByLabelText(getRemoveFavouriteLabel(title))).toBeOnTheScreen();
+});
+
 describe('suggestion', () => {
   const MESSAGE = 'Please add the agenda of Tremp.';
   const CONFIRMATION = /We’ve received your suggestion/;

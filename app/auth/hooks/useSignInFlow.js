@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
@@ -15,13 +14,11 @@ import {
   signInWithProvider,
 } from '../services/providerAuthentication.js';
 import { AUTH_FORM_SCHEMAS } from '../utils/authFormSchemas.js';
-import { runPendingAction } from '../utils/runPendingAction.js';
 import useAuthAttempt from './useAuthAttempt.js';
 
 /** The state of the sign-in screen. Its three modes share one form, so the address carries over. */
-export default function useSignInFlow(pendingAction) {
+export default function useSignInFlow() {
   const services = useServices();
-  const navigation = useNavigation();
   const [mode, setMode] = useState('signIn');
   const [resetEmail, setResetEmail] = useState(null);
   const [pendingLink, setPendingLink] = useState(null);
@@ -38,18 +35,15 @@ export default function useSignInFlow(pendingAction) {
     setMode(nextMode);
   }
 
-  function finishSignIn(user, signal) {
+  function finishSignIn(user) {
     services.account.queueChanges({ language: services.i18n.language });
     if (pendingLink) linkProvider(services, user, pendingLink);
-    if (signal.aborted) return;
-    navigation.goBack();
-    runPendingAction(pendingAction, { favourites: services.favourites, navigation });
   }
 
   async function submitValues(values, signal) {
     if (mode !== 'reset') {
       const authenticate = mode === 'signUp' ? signUpWithPassword : signInWithPassword;
-      finishSignIn(await authenticate(services, values, signal), signal);
+      finishSignIn(await authenticate(services, values, signal));
       return;
     }
     await requestPasswordReset(services, values.email);
@@ -61,7 +55,7 @@ export default function useSignInFlow(pendingAction) {
   async function submitProvider(providerName, signal) {
     try {
       const user = await signInWithProvider(services, providerName, signal);
-      if (user) finishSignIn(user, signal);
+      if (user) finishSignIn(user);
     } catch (error) {
       const link = getPendingLink(error, providerName);
       if (!link || signal.aborted) throw error;
