@@ -1,19 +1,13 @@
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import MapView, { Circle, UrlTile } from 'react-native-maps';
 
 import useIsScreenReaderEnabled from '../hooks/useIsScreenReaderEnabled.js';
 import useNativeCamera from '../hooks/useNativeCamera.js';
-import { fromLatLng, getCameraZoomRange, toLatLng } from '../utils/nativeRegion.js';
+import { fromLatLng, toLatLng } from '../utils/latLng.js';
 import { RADIUS_STYLE } from '../utils/radiusStyle.js';
-import { MAX_ZOOM, MIN_ZOOM, TILE_PIXELS } from '../utils/tileSet.js';
+import { MAX_ZOOM, TILE_PIXELS } from '../utils/tileSet.js';
 import MapPlaceholder from './MapPlaceholder.js';
 import NativeMarker from './NativeMarker.js';
-
-function getPlatformProps(viewport) {
-  // iOS compares minZoomLevel with a zoom that is one too low, and has no map type `none`.
-  if (Platform.OS === 'ios') return { cameraZoomRange: getCameraZoomRange(viewport.height) };
-  return { mapType: 'none', minZoomLevel: MIN_ZOOM, maxZoomLevel: MAX_ZOOM };
-}
 
 /**
  * Draws the props of a MapView (see TileMap) with react-native-maps, on the tiles at urlTemplate.
@@ -26,17 +20,14 @@ export default function NativeMap({
   onCameraChange,
   onPress,
 }) {
-  const { mapRef, initialRegion, isReady, handleMapReady, handleRegionChangeComplete } =
-    useNativeCamera(viewport, onCameraChange);
+  const { cameraProps, isReady } = useNativeCamera(viewport, onCameraChange);
   const isScreenReaderEnabled = useIsScreenReaderEnabled();
   const isInteractive = Boolean(onCameraChange);
 
   return (
     <View style={[StyleSheet.absoluteFill, !isInteractive && styles.static]}>
       <MapView
-        ref={mapRef}
-        {...getPlatformProps(viewport)}
-        initialRegion={initialRegion}
+        {...cameraProps}
         userInterfaceStyle="dark"
         scrollEnabled={isInteractive}
         zoomEnabled={isInteractive}
@@ -45,8 +36,6 @@ export default function NativeMap({
         toolbarEnabled={false}
         moveOnMarkerPress={false}
         style={StyleSheet.absoluteFill}
-        onMapReady={handleMapReady}
-        onRegionChangeComplete={isInteractive ? handleRegionChangeComplete : undefined}
         onPress={({ nativeEvent }) => onPress?.(fromLatLng(nativeEvent.coordinate))}
       >
         <UrlTile

@@ -1,7 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
-import { AccessibilityInfo, Image, Platform } from 'react-native';
+import { AccessibilityInfo, Dimensions, Image, Platform } from 'react-native';
 import { createStore } from 'zustand';
 
 import { createI18n } from '../../common/i18n/createI18n.js';
@@ -9,17 +9,18 @@ import { createQueryClient } from '../../common/services/createQueryClient.js';
 import useViewport from '../hooks/useViewport.js';
 import { extractTiles } from '../services/extractTiles.js';
 import { PIN_IMAGE } from '../utils/markerImages.js';
-import { CAMERA_BOUNDS } from '../utils/tileSet.js';
+import { getCoordinatesAtOffset } from '../utils/projection.js';
+import { CAMERA_BOUNDS, MIN_ZOOM } from '../utils/tileSet.js';
 import NativeMapView from './NativeMapView.js';
 
-const mockAnimateToRegion = jest.fn();
+const mockMap = { animateToRegion: jest.fn(), animateCamera: jest.fn(), setCamera: jest.fn() };
 
 jest.mock('../services/extractTiles.js', () => ({ extractTiles: jest.fn() }));
 jest.mock('react-native-maps', () => {
   const { useImperativeHandle } = jest.requireActual('react');
   const { View } = jest.requireActual('react-native');
   function MockMapView({ ref, ...props }) {
-    useImperativeHandle(ref, () => ({ animateToRegion: mockAnimateToRegion }));
+    useImperativeHandle(ref, () => mockMap);
     return <View testID="native-map" {...props} />;
   }
   return {
@@ -32,6 +33,12 @@ jest.mock('react-native-maps', () => {
 });
 
 const VIC = { lat: 41.93, lng: 2.25 };
+const GOOGLE_CAMERA = {
+  center: { latitude: VIC.lat, longitude: VIC.lng },
+  zoom: 9,
+  pitch: 0,
+  heading: 0,
+};
 const PIN = { id: 'pin', coordinates: VIC, image: PIN_IMAGE, label: 'Chosen point' };
 const queryClient = createQueryClient();
 const i18n = createI18n(createStore(() => ({ selectedLanguage: 'en' })));
@@ -55,8 +62,28 @@ async function renderReadyMap(props) {
   await renderInProviders(<ControlledMap {...props} />);
   const map = await screen.findByTestId('native-map');
   await fireEventAsync(map, 'mapReady');
-  mockAnimateToRegion.mockClear();
+  Object.values(mockMap).forEach((command) => command.mockClear());
   return map;
+}
+
+/** Reports the region of `camera`. Android's latitude is the mean of the region's edges. */
+async function reportCamera(map, camera) {
+  const { width, height } = Dimensions.get('window');
+  const northEast = getCoordinatesAtOffset(camera, { x: width / 2, y: -height / 2 });
+  const southWest = getCoordinatesAtOffset(camera, { x: -width / 2, y: height / 2 });
+  await fireEventAsync(map, 'regionChangeComplete', {
+    latitude: Platform.OS === 'android' ? (northEast.lat + southWest.lat) / 2 : camera.lat,
+    longitude: camera.lng,
+    latitudeDelta: northEast.lat - southWest.lat,
+    longitudeDelta: northEast.lng - southWest.lng,
+  });
+}
+
+function getAnimatedLatitudes() {
+  return [
+    ...mockMap.animateToRegion.mock.calls.map(([region]) => region.latitude),
+    ...mockMap.animateCamera.mock.calls.map(([{ center }]) => center.latitude),
+  ];
 }
 
 beforeEach(() => {
@@ -83,6 +110,21 @@ test('Retry repeats a failed extraction', async () => {
   await fireEventAsync.press(await screen.findByRole('button', { name: 'Retry' }));
 
   expect(await screen.findByTestId('native-map')).toBeOnTheScreen();
+});
+
+test('a double press on Retry starts one extraction', async () => {
+  extractTiles.mockImplementationOnce(async (onProgress) => {
+    onProgress(0.4);
+    throw new Error('ENOSPC');
+  });
+  await renderInProviders(<ControlledMap />);
+  const retryButton = await screen.findByRole('button', { name: 'Retry' });
+  extractTiles.mockClear().mockReturnValue(new Promise(() => {}));
+
+  await fireEventAsync.press(retryButton);
+  await fireEventAsync.press(retryButton);
+
+  expect(extractTiles).toHaveBeenCalledTimes(1);
 });
 
 test('replaces the map content with the extracted tiles', async () => {
@@ -114,26 +156,57 @@ test('on iOS, limits the camera distance and draws markers as child images', asy
   expect(map.findByType('Marker').findByType(Image).props.source).toBe(PIN_IMAGE);
 });
 
-test('leaves the camera where a gesture ends within the bounds', async () => {
+test('on Android, starts from a camera, since a region needs the size of the map', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+
   const map = await renderReadyMap();
 
-  await fireEventAsync(map, 'regionChangeComplete', { ...map.props.initialRegion, latitude: 41.5 });
-
-  expect(mockAnimateToRegion).not.toHaveBeenCalled();
+  expect(map.props.initialRegion).toBeUndefined();
+  expect(map.props.initialCamera).toEqual(GOOGLE_CAMERA);
 });
 
-test('animates the camera back once after a gesture past the bounds', async () => {
+test('on Android, restores the viewport when the map is ready again', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
   const map = await renderReadyMap();
 
-  await fireEventAsync(map, 'regionChangeComplete', { ...map.props.initialRegion, latitude: 48 });
-  const [region] = mockAnimateToRegion.mock.lastCall;
-  await fireEventAsync(map, 'regionChangeComplete', {
-    ...region,
-    latitude: region.latitude + 1e-5,
+  await fireEventAsync(map, 'mapReady');
+
+  expect(mockMap.setCamera.mock.calls).toEqual([[GOOGLE_CAMERA]]);
+});
+
+test('on iOS, the initial region has the camera of the viewport', async () => {
+  const onCameraChange = jest.fn();
+  const map = await renderReadyMap({ onCameraChange });
+
+  await fireEventAsync(map, 'regionChangeComplete', map.props.initialRegion);
+
+  expect(onCameraChange).toHaveBeenCalledWith({ ...VIC, zoom: expect.closeTo(9) });
+});
+
+describe.each(['ios', 'android'])('a gesture on %s', (platform) => {
+  beforeEach(() => {
+    jest.replaceProperty(Platform, 'OS', platform);
   });
 
-  expect(region.latitude).toBe(CAMERA_BOUNDS.north);
-  expect(mockAnimateToRegion).toHaveBeenCalledTimes(1);
+  test('that ends within the bounds is not animated', async () => {
+    const map = await renderReadyMap();
+
+    await reportCamera(map, { lat: 41.5, lng: 2, zoom: 10.3 });
+
+    expect(getAnimatedLatitudes()).toEqual([]);
+  });
+
+  test.each([
+    ['north', 48],
+    ['south', 36],
+  ])('that ends past the %s bound is animated back once', async (side, lat) => {
+    const map = await renderReadyMap();
+
+    await reportCamera(map, { lat, lng: 2, zoom: MIN_ZOOM });
+    await reportCamera(map, { lat: CAMERA_BOUNDS[side], lng: 2, zoom: MIN_ZOOM });
+
+    expect(getAnimatedLatitudes()).toEqual([CAMERA_BOUNDS[side]]);
+  });
 });
 
 test('reports the coordinates of a press and of a dragged marker', async () => {

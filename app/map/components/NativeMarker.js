@@ -2,7 +2,7 @@ import { Image, Platform } from 'react-native';
 import { Marker } from 'react-native-maps';
 
 import { MARKER_ANCHOR, MARKER_SIZE } from '../utils/markerLayout.js';
-import { fromLatLng, toLatLng } from '../utils/nativeRegion.js';
+import { fromLatLng, toLatLng } from '../utils/latLng.js';
 
 const ANDROID_ANCHOR = { x: 0.5, y: MARKER_ANCHOR.y / MARKER_SIZE.height };
 const IOS_CENTRE_OFFSET = { x: 0, y: MARKER_SIZE.height / 2 - MARKER_ANCHOR.y };

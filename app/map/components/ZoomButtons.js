@@ -2,10 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import IconButton from '../../common/components/IconButton.js';
+import { ZOOM_TOLERANCE } from '../utils/camera.js';
 import { getMaxZoom, MIN_ZOOM } from '../utils/tileSet.js';
 import { overlayStyles } from './overlayStyles.js';
-
-const ZOOM_TOLERANCE = 0.05;
 
 /** Steps between integer zooms, at which the tiles are sharpest. */
 export default function ZoomButtons({ viewport, onCameraChange }) {

@@ -24,5 +24,11 @@ export default function useTiles() {
     queryFn: loadTiles,
     staleTime: ({ state }) => (state.data?.urlTemplate ? RECHECK_INTERVAL_MS : 0),
   });
-  return { ...data, error, retry: () => refetch() };
+
+  // An extraction cannot be cancelled, so a second Retry joins the first.
+  function retry() {
+    refetch({ cancelRefetch: false });
+  }
+
+  return { ...data, error, retry };
 }

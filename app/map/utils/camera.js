@@ -5,6 +5,9 @@ import { LIMITS } from '@cercavila/functions/domain';
 import { getOffset, getPointsPerKm } from './projection.js';
 import { CAMERA_BOUNDS, getMaxZoom, MIN_ZOOM } from './tileSet.js';
 
+/** A native map reports the zoom that it was given with an error below this. */
+export const ZOOM_TOLERANCE = 0.05;
+
 // The part of a viewport that a fitted area can fill. Controls cover the top of the map.
 const AREA_FRACTION = { width: 0.9, height: 0.66 };
 

@@ -2,7 +2,6 @@ import { getDistanceKm, isInRegion, REGION_CENTRE } from '@cercavila/functions/d
 import fc from 'fast-check';
 
 import { createViewport, getSearchArea } from './camera.js';
-import { fromRegion, toRegion } from './nativeRegion.js';
 import { getCoordinatesAtOffset, TILE_POINTS, toPosition } from './projection.js';
 import { CAMERA_BOUNDS } from './tileSet.js';
 
@@ -52,10 +51,4 @@ test.each([5, 25, 100])('createViewport fits a radius of %d km to the width', (r
 
 test('getSearchArea limits radiusKm to what a search accepts', () => {
   expect(getSearchArea({ ...BARCELONA, ...SIZE, zoom: 7 }).radiusKm).toBe(100);
-});
-
-test('fromRegion inverts toRegion', () => {
-  const region = toRegion({ ...BARCELONA, ...SIZE, zoom: 9.4 });
-
-  expect(fromRegion(region, SIZE.width)).toEqual({ ...BARCELONA, zoom: expect.closeTo(9.4) });
 });

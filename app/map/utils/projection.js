@@ -9,6 +9,11 @@ export function getPointsPerDegree(zoom) {
   return (TILE_POINTS * 2 ** zoom) / 360;
 }
 
+/** Returns the zoom at which longitudeDelta degrees take `width` points. */
+export function getZoomForSpan(longitudeDelta, width) {
+  return Math.log2(width / longitudeDelta / getPointsPerDegree(0));
+}
+
 export function getPointsPerKm({ lat, zoom }) {
   return getPointsPerDegree(zoom) / (KM_PER_LATITUDE_DEGREE * Math.cos(lat * RADIANS_PER_DEGREE));
 }
