@@ -181,6 +181,17 @@ describe('location picker', () => {
     expect(await findOriginChip('Olot')).toBeOnTheScreen();
   });
 
+  test('pasted coordinates make the chosen address exact', async () => {
+    await openPickerWithoutPermission();
+    await chooseFirstSuggestion('Carrer Major 1, Lleida');
+    expect(screen.getByText(/^Approximate pin/)).toBeOnTheScreen();
+
+    await chooseFirstSuggestion('41.61402, 0.62581');
+
+    expect(screen.getByText('Carrer Major 1')).toBeOnTheScreen();
+    expect(screen.queryByText(/^Approximate pin/)).not.toBeOnTheScreen();
+  });
+
   test('a pin outside the region cannot be confirmed', async () => {
     await openPickerWithoutPermission();
 

@@ -17,12 +17,9 @@ import PlaceSuggestions from './PlaceSuggestions.js';
 import TileMap from './TileMap.js';
 import ZoomButtons from './ZoomButtons.js';
 
-function toLocation({
-  coordinates: { lat, lng },
-  place: { label, town, kind },
-  isDeviceLocation = false,
-}) {
-  return { lat, lng, label, town, kind, isDeviceLocation };
+function toLocation({ coordinates, place, isApproximate, isDeviceLocation = false }) {
+  const { label, town, kind } = place;
+  return { ...coordinates, label, town, kind, isApproximate, isDeviceLocation };
 }
 
 /**
@@ -30,11 +27,14 @@ function toLocation({
  * @param {object} props
  * @param {{ lat, lng } | null} props.initialCoordinates
  * @param {string} [props.initialSearchText] The address of initialCoordinates, or a text to look up.
- * @param {Function} props.onConfirm Receives `{ lat, lng, label, town, kind, isDeviceLocation }`.
+ * @param {boolean} [props.isInitiallyApproximate] Whether initialCoordinates are approximate.
+ * @param {Function} props.onConfirm Receives
+ *   `{ lat, lng, label, town, kind, isApproximate, isDeviceLocation }`.
  */
 export default function LocationPicker({
   initialCoordinates,
   initialSearchText = '',
+  isInitiallyApproximate = false,
   searchLabel,
   onConfirm,
 }) {
@@ -47,7 +47,11 @@ export default function LocationPicker({
     selectDeviceLocation,
     isLocating,
     locateFailure,
-  } = usePin({ initialCoordinates, initialSearchText });
+  } = usePin({
+    coordinates: initialCoordinates,
+    addressText: initialSearchText,
+    isApproximate: isInitiallyApproximate,
+  });
   const [searchText, setSearchText] = useState(initialSearchText);
   const [isSearching, setIsSearching] = useState(!initialCoordinates);
   const areSuggestionsShown = isSearching && searchText.trim() !== '';

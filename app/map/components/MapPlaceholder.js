@@ -42,6 +42,8 @@ export default function MapPlaceholder({ progress, error, onRetry }) {
 const styles = StyleSheet.create({
   cover: {
     ...StyleSheet.absoluteFill,
+    // Above the map's controls, which would overlap the text on a small screen.
+    zIndex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,

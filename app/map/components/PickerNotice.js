@@ -6,7 +6,22 @@ import Banner from '../../common/components/Banner.js';
 import { colors } from '../../common/theme.js';
 import { overlayStyles } from './overlayStyles.js';
 
-/** Says why the phone was not located, or else how to move a pin that the user has not moved. */
+function Hint({ text }) {
+  return (
+    <View style={[overlayStyles.surface, overlayStyles.pill, styles.hint]}>
+      <AppText
+        variant="caption"
+        color={colors.textBody}
+        maxFontSizeMultiplier={1.3}
+        style={overlayStyles.pillText}
+      >
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
+/** Says why the phone was not located, how to locate an address, or how to move the pin. */
 export default function PickerNotice({ pin, locateFailure }) {
   const { t } = useTranslation();
   if (locateFailure) {
@@ -22,19 +37,11 @@ export default function PickerNotice({ pin, locateFailure }) {
       />
     );
   }
-  if (!pin || pin.isMoved) return null;
-  return (
-    <View style={[overlayStyles.surface, overlayStyles.pill, styles.hint]}>
-      <AppText
-        variant="caption"
-        color={colors.textBody}
-        maxFontSizeMultiplier={1.3}
-        style={overlayStyles.pillText}
-      >
-        {t(pin.isApproximate ? 'map.picker.addressHint' : 'map.picker.moveHint')}
-      </AppText>
-    </View>
-  );
+  if (!pin) return null;
+  if (pin.place.kind === 'address') {
+    return pin.isApproximate && <Hint text={t('map.picker.addressHint')} />;
+  }
+  return !pin.isMoved && <Hint text={t('map.picker.moveHint')} />;
 }
 
 const styles = StyleSheet.create({

@@ -6,10 +6,9 @@ import { runWithTimeout } from '../../common/utils/runWithTimeout.js';
 export const LOCATE_TIMEOUT_MS = 10_000;
 
 async function readCoordinates(location) {
+  const getCoordinates = () => location.getCurrentCoordinates({ isPrecise: true });
   try {
-    return {
-      coordinates: await runWithTimeout(LOCATE_TIMEOUT_MS, () => location.getCurrentCoordinates()),
-    };
+    return { coordinates: await runWithTimeout(LOCATE_TIMEOUT_MS, getCoordinates) };
   } catch (error) {
     // getCurrentCoordinates rejects when location services are off.
     if (error.code !== 'timeout') return { failure: 'disabled' };

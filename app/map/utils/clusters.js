@@ -1,6 +1,7 @@
 import { findNearestPlace } from '@cercavila/functions/domain';
 import Supercluster from 'supercluster';
 
+import { ZOOM_TOLERANCE } from './camera.js';
 import { getCoordinatesAtOffset, TILE_POINTS } from './projection.js';
 import { getMaxZoom, MAX_ZOOM, MIN_ZOOM } from './tileSet.js';
 
@@ -70,7 +71,8 @@ export function createClusterIndex(items) {
   }
 
   return function getClusters(viewport) {
-    const zoom = Math.round(viewport.zoom);
+    // Rounding up would draw the clusters closer than their radius.
+    const zoom = Math.floor(viewport.zoom + ZOOM_TOLERANCE);
     return index
       .getClusters(getBoundingBox(viewport), zoom)
       .map((feature) => getCluster(feature, zoom));
