@@ -11,12 +11,16 @@ export default function PreviewMarker({ marker, viewport }) {
   const { offset, handlers } = useDrag({ onTap: onPress, onDragEnd: onDragEnd && handleDragEnd });
   const { x, y } = getOffset(viewport, coordinates);
 
+  function handleKeyDown({ key }) {
+    if (key === 'Enter') onPress();
+  }
+
   return (
     <img
       // Metro's web build always resolves an image to its 1x file.
       src={Asset.fromModule(image).uri.replace('.png', '@2x.png')}
       alt={label}
-      role={onPress && 'button'}
+      {...(onPress && { role: 'button', tabIndex: -1, onKeyDown: handleKeyDown })}
       draggable={false}
       style={{
         ...MARKER_SIZE,

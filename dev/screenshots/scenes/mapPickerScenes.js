@@ -19,6 +19,8 @@ export async function captureLocationPicker(scene) {
   await dragElement(page.getByAltText(t('map.picker.pin')), { x: 70, y: -90 });
   await dragElement(page.getByTestId('map'), { x: -40, y: 80 });
   await capture('picker-dragged');
+  await chooseFirstSuggestion(scene, '41.21562, 1.72713');
+  await capture('picker-address-exact');
 
   await page.context().setOffline(true);
   await searchPlace(scene, 'teatre zzzz');
@@ -26,7 +28,7 @@ export async function captureLocationPicker(scene) {
 }
 
 export async function captureMapTiles(scene) {
-  const { page, openApp, capture } = scene;
+  const { page, openApp, capture, t } = scene;
   await openApp();
   const archiveRequest = new Promise((resolve) => page.route(/tiles\.zip/, resolve, { times: 1 }));
   await openMapPicker(scene);
@@ -40,4 +42,6 @@ export async function captureMapTiles(scene) {
     await capture(`map-zoom-${zoom}`);
     if (zoom > MIN_ZOOM) await pressButton(scene, 'map.zoomOut');
   }
+  await dragElement(page.getByAltText(t('map.picker.pin')), { x: 110, y: 110 });
+  await capture('picker-outside-region');
 }

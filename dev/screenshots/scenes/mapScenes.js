@@ -14,7 +14,8 @@ async function pressCentralMarker({ page }) {
   const distances = await markers.evaluateAll((elements) =>
     elements.map(({ offsetLeft, offsetTop }) => Math.hypot(offsetLeft, offsetTop)),
   );
-  await markers.nth(distances.indexOf(Math.min(...distances))).click();
+  // A click would wait for ever where another marker covers the centre of this one.
+  await markers.nth(distances.indexOf(Math.min(...distances))).press('Enter');
 }
 
 /** Presses clusters until one opens the sheet, which hides the markers from getByRole. */
