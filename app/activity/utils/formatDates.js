@@ -1,6 +1,7 @@
 // The `context` of each function is `{ language, today, t }`, as useFormatContext returns it.
 import {
   addDays,
+  formatDayInPhrase,
   formatLongDay,
   formatMediumDay,
   formatShortDay,
@@ -11,6 +12,7 @@ import { joinParts } from './joinParts.js';
 
 // Catalan elides the article before these days of the month: "fins a l’11", "fins al 12".
 const ELIDED_DAY_PATTERN = /-(01|11)$/;
+const DAYS_PER_WEEK = 7;
 
 function formatRelativeDay(day, { today, t }) {
   if (day === today) return t('activity.dates.today');
@@ -25,7 +27,14 @@ function formatTimeRange({ startTime, endTime }, { t }) {
 function formatLastDay(lastDay, context) {
   if (lastDay === context.today) return context.t('activity.dates.endsToday');
   const key = ELIDED_DAY_PATTERN.test(lastDay) ? 'untilElidedDay' : 'untilDay';
-  return context.t(`activity.dates.${key}`, { day: formatShortDay(lastDay, context) });
+  return context.t(`activity.dates.${key}`, { day: formatDayInPhrase(lastDay, context) });
+}
+
+function formatDayRange({ firstDay, lastDay }, context) {
+  // The weekdays of a short run show whether it falls on a weekend.
+  const isShortRun = lastDay < addDays(firstDay, DAYS_PER_WEEK);
+  const formatRangeDay = isShortRun ? formatMediumDay : formatShortDay;
+  return `${formatRangeDay(firstDay, context)} – ${formatRangeDay(lastDay, context)}`;
 }
 
 /** Returns "Today", "Tomorrow" or "Saturday 16 January". */
@@ -51,8 +60,7 @@ export function formatSchedule(activity, context) {
       isOngoing ? formatTimeRange(schedule, context) : schedule.startTime,
     ]);
   }
-  if (isOngoing) return formatLastDay(lastDay, context);
-  return `${formatShortDay(firstDay, context)} – ${formatShortDay(lastDay, context)}`;
+  return isOngoing ? formatLastDay(lastDay, context) : formatDayRange(schedule, context);
 }
 
 /** Returns the `{ headline, detail }` of the detail screen, which name the start and the end. */
@@ -68,11 +76,12 @@ export function formatFullSchedule(activity, context) {
       detail: joinParts([formatRelativeDay(firstDay, context), formatTimeRange(schedule, context)]),
     };
   }
+  const dayOptions = { ...context, isMidSentence: true };
   return {
     headline: formatSchedule(activity, context),
     detail: t('activity.dates.startAndEnd', {
-      start: joinParts([formatLongDay(firstDay, context), startTime]),
-      end: joinParts([formatLongDay(lastDay, context), endTime?.replace('00:00', '24:00')]),
+      start: joinParts([formatLongDay(firstDay, dayOptions), startTime]),
+      end: joinParts([formatLongDay(lastDay, dayOptions), endTime?.replace('00:00', '24:00')]),
     }),
   };
 }

@@ -39,11 +39,13 @@ describe('formatSchedule', () => {
     ['01-12 23:00', '01-13 03:00', 'Tue 12 Jan · 23:00–03:00'],
     ['01-16', '01-16', 'Sat 16 Jan'],
     ['10-31', '10-31', 'Sun 31 Oct'],
-    ['01-16', '01-17', '16 Jan – 17 Jan'],
+    ['01-16', '01-17', 'Sat 16 Jan – Sun 17 Jan'],
+    ['01-16 17:00', '01-17 13:00', 'Sat 16 Jan – Sun 17 Jan'],
+    ['01-16', '01-23', '16 Jan – 23 Jan'],
     ['01-02', '09-30', 'Until 30 Sep'],
     ['01-02', '10-01 00:00', 'Until 30 Sep'],
     ['01-02', '01-13', 'Ends today'],
-    ['01-02', '01-06', '2 Jan – 6 Jan'],
+    ['01-02', '01-06', 'Sat 2 Jan – Wed 6 Jan'],
   ])('shows %s to %s as %s', (start, end, expectedText) => {
     expect(formatSchedule(buildActivity(start, end), context)).toBe(expectedText);
   });
@@ -61,8 +63,8 @@ describe('formatSchedule', () => {
   });
 
   test.each([
-    ['09-11', 'Fins a l’11 set.'],
-    ['10-21', 'Fins al 21 oct.'],
+    ['09-11', 'Fins a l’11 de setembre'],
+    ['10-21', 'Fins al 21 d’octubre'],
   ])('shows an end on %s in Catalan as %s', (end, expectedText) => {
     expect(formatSchedule(buildActivity('01-02', end), createContext('ca'))).toBe(expectedText);
   });
@@ -81,9 +83,15 @@ test.each([
   [
     '01-15 10:00',
     '01-18 00:00',
-    '15 Jan – 17 Jan',
+    'Fri 15 Jan – Sun 17 Jan',
     'Starts: Friday 15 January · 10:00\nEnds: Sunday 17 January · 24:00',
   ],
 ])('formatFullSchedule shows %s to %s under %s', (start, end, headline, detail) => {
   expect(formatFullSchedule(buildActivity(start, end), context)).toEqual({ headline, detail });
+});
+
+test('formatFullSchedule keeps Catalan weekdays in lower case after a colon', () => {
+  const { detail } = formatFullSchedule(buildActivity('01-16', '01-17'), createContext('ca'));
+
+  expect(detail).toBe('Inici: dissabte 16 de gener\nFinal: diumenge 17 de gener');
 });

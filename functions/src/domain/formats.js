@@ -6,24 +6,29 @@ import { es } from 'date-fns/locale/es';
 import { DAY_MS, getMadridDay, toMadridWallClock } from './dates.js';
 
 // Each style has a date-fns pattern, and the suffix for a day outside the current year.
+const ROMANCE_DAY_PATTERNS = {
+  long: ["EEEE d 'de' MMMM", " 'de' y"],
+  medium: ['EEE d MMM', ' y'],
+  short: ['d MMM', ' y'],
+  phrase: ["d 'de' MMMM", " 'de' y"],
+};
+const ENGLISH_DAY_PATTERNS = {
+  long: ['EEEE d MMMM', ' y'],
+  medium: ['EEE d MMM', ' y'],
+  short: ['d MMM', ' y'],
+  phrase: ['d MMM', ' y'],
+};
 const DAY_PATTERNS = {
-  ca: {
-    long: ["EEEE d 'de' MMMM", " 'de' y"],
-    medium: ['EEE d MMM', ' y'],
-    short: ['d MMM', ' y'],
-  },
-  es: {
-    long: ["EEEE d 'de' MMMM", " 'de' y"],
-    medium: ['EEE d MMM', ' y'],
-    short: ['d MMM', ' y'],
-  },
-  en: { long: ['EEEE d MMMM', ' y'], medium: ['EEE d MMM', ' y'], short: ['d MMM', ' y'] },
+  ca: ROMANCE_DAY_PATTERNS,
+  es: ROMANCE_DAY_PATTERNS,
+  en: ENGLISH_DAY_PATTERNS,
 };
 const LOCALES = { ca, es, en: enGB };
 const DECIMAL_SEPARATORS = { ca: ',', es: ',', en: '.' };
 const NO_BREAK_SPACE = '\u00a0';
+const LATEST_NIGHT_END_TIME = '08:00';
 
-function formatDayInStyle(style, day, { language, today }) {
+function formatDayInStyle(style, day, { language, today, isMidSentence = false }) {
   const [pattern, yearSuffix] = DAY_PATTERNS[language][style];
   const isCurrentYear = day.slice(0, 4) === today.slice(0, 4);
   // date-fns formats in the device's zone, where noon exists on every day.
@@ -31,10 +36,13 @@ function formatDayInStyle(style, day, { language, today }) {
     locale: LOCALES[language],
   });
   const elidedText = language === 'ca' ? text.replace(/ de (?=[ao])/, ' d’') : text;
-  return elidedText[0].toUpperCase() + elidedText.slice(1);
+  return isMidSentence ? elidedText : elidedText[0].toUpperCase() + elidedText.slice(1);
 }
 
-/** Returns "Saturday 16 January". `options` is `{ language, today }`; another year is named. */
+/**
+ * Returns "Saturday 16 January", plus the year if it is not that of `today`.
+ * @param {{ language, today, isMidSentence? }} options isMidSentence keeps "dissabte" in lower case.
+ */
 export function formatLongDay(day, options) {
   return formatDayInStyle('long', day, options);
 }
@@ -47,6 +55,11 @@ export function formatMediumDay(day, options) {
 /** Returns "16 Jan". */
 export function formatShortDay(day, options) {
   return formatDayInStyle('short', day, options);
+}
+
+/** Returns the day as it reads after a preposition: "16 Jan", but "16 de gener". */
+export function formatDayInPhrase(day, options) {
+  return formatDayInStyle('phrase', day, options);
 }
 
 function formatQuantity(value, { fractionDigits, unit, language }) {
@@ -69,7 +82,7 @@ export function formatKilometres(distanceKm, language) {
 
 /**
  * Returns the `{ firstDay, lastDay, startTime, endTime, isMultiDay }` that Madrid's calendar and
- * clock show. A time is null if the source gave none. A night that runs past midnight is not
+ * clock show. A time is null if the source gave none. A night that ends by 08:00 is not
  * isMultiDay, and an end at 00:00 belongs to the day before.
  */
 export function getMadridSchedule({ startAt, endAt, hasStartTime = true, hasEndTime = true }) {
@@ -77,11 +90,13 @@ export function getMadridSchedule({ startAt, endAt, hasStartTime = true, hasEndT
   const durationMs = endAt ? Date.parse(endAt) - startMs : 0;
   const { day: firstDay, time: startTime } = toMadridWallClock(startMs);
   const lastDay = durationMs > 0 ? getMadridDay(startMs + durationMs - 1) : firstDay;
+  const endTime = durationMs > 0 ? toMadridWallClock(endAt).time : null;
+  const isOneNight = durationMs < DAY_MS && endTime <= LATEST_NIGHT_END_TIME;
   return {
     firstDay,
     lastDay,
     startTime: hasStartTime ? startTime : null,
-    endTime: hasEndTime && durationMs > 0 ? toMadridWallClock(endAt).time : null,
-    isMultiDay: lastDay > firstDay && durationMs >= DAY_MS,
+    endTime: hasEndTime ? endTime : null,
+    isMultiDay: lastDay > firstDay && !isOneNight,
   };
 }

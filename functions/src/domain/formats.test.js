@@ -67,6 +67,7 @@ test.each([
 test.each([
   ['an end at 00:00', '2027-01-15T23:00Z', { lastDay: '2027-01-15', endTime: '00:00' }],
   ['an end at 03:00', '2027-01-16T02:00Z', { lastDay: '2027-01-16', isMultiDay: false }],
+  ['an end at 13:00 the next day', '2027-01-16T12:00Z', { isMultiDay: true }],
   ['an end 24 hours later', '2027-01-16T21:00Z', { isMultiDay: true }],
   ['an end equal to the start', '2027-01-15T21:00Z', { lastDay: '2027-01-15', endTime: null }],
 ])('getMadridSchedule reads a start at 22:00 with %s', (name, endAt, expectedFields) => {
