@@ -3,15 +3,16 @@ import { colors, spacing } from '@cercavila/app/common/theme.js';
 import { StyleSheet, Text, View } from 'react-native';
 
 /** Requests nothing. Its buttons emit the events with which a real page load ends. */
-export default function FakeWebView({ source, containerStyle, onLoadProgress, onError }) {
+export default function FakeWebView({ source, containerStyle, onLoadProgress, onLoad, onError }) {
+  function handleFinish() {
+    onLoadProgress({ nativeEvent: { progress: 1 } });
+    onLoad();
+  }
+
   return (
     <View style={[styles.page, containerStyle]}>
       <Text style={styles.url}>{source.uri}</Text>
-      <Button
-        variant="secondary"
-        label="Finish loading"
-        onPress={() => onLoadProgress({ nativeEvent: { progress: 1 } })}
-      />
+      <Button variant="secondary" label="Finish loading" onPress={handleFinish} />
       <Button
         variant="secondary"
         label="Fail to load"

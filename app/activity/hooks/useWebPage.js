@@ -1,39 +1,63 @@
-import { useEffect, useRef, useState } from 'react';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Linking } from 'react-native';
 
 import { showDeviceFailure } from '../utils/showDeviceFailure.js';
-import { getDisplayHost, getUrlHandler } from '../utils/webViewPolicy.js';
+import { getDisplayHost, getNewWindowHandler, getUrlHandler } from '../utils/webViewPolicy.js';
 import useOpenBrowser from './useOpenBrowser.js';
 
-const INITIAL_STATE = { progress: 0.05, canGoBack: false, hasFailed: false };
+/** `url` follows the user's navigation. The WebView reloads when sourceUrl changes. */
+function createPage(url) {
+  return {
+    sourceUrl: url,
+    url,
+    progress: 0.05,
+    canGoBack: false,
+    hasLoaded: false,
+    hasFailed: false,
+  };
+}
+
+/** While isEnabled, Android's back key goes back in the WebView's history. */
+function useHistoryBackKey(webViewRef, isEnabled) {
+  useFocusEffect(
+    useCallback(() => {
+      if (!isEnabled) return undefined;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        webViewRef.current.goBack();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [webViewRef, isEnabled]),
+  );
+}
 
 /** Returns the state of the in-app browser, and the props that connect a WebView to it. */
 export default function useWebPage(initialUrl) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const openBrowser = useOpenBrowser();
   const webViewRef = useRef(null);
-  const [page, setPage] = useState({ ...INITIAL_STATE, url: initialUrl });
+  const [page, setPage] = useState(() => createPage(initialUrl));
   const updatePage = (changes) => setPage((currentPage) => ({ ...currentPage, ...changes }));
   const handleFailure = () => updatePage({ hasFailed: true, progress: 1 });
+  useHistoryBackKey(webViewRef, page.canGoBack && !page.hasFailed);
 
-  useEffect(() => {
-    if (!page.canGoBack || page.hasFailed) return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      webViewRef.current.goBack();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [page.canGoBack, page.hasFailed]);
-
-  function handleLoadRequest(request) {
-    const handler = getUrlHandler(request);
-    if (handler === 'browser') openBrowser(request.url);
+  function openExternally(url, handler) {
+    if (handler === 'browser') openBrowser(url);
     if (handler === 'system') {
-      Linking.openURL(request.url).catch((error) =>
+      Linking.openURL(url).catch((error) =>
         showDeviceFailure(t('activity.originalPage.linkFailed'), error),
       );
     }
+  }
+
+  function handleLoadRequest(request) {
+    const handler = getUrlHandler(request);
+    openExternally(request.url, handler);
+    // The first page redirected to the browser, so this screen would stay blank.
+    if (handler === 'browser' && !page.hasLoaded) navigation.goBack();
     return handler === 'webView';
   }
 
@@ -44,18 +68,22 @@ export default function useWebPage(initialUrl) {
 
   return {
     page,
-    reloadPage: () => setPage({ ...INITIAL_STATE, url: initialUrl }),
+    reloadPage: () => setPage(createPage(page.url)),
     openInBrowser: () => openBrowser(page.url),
     webViewProps: {
       ref: webViewRef,
-      source: { uri: initialUrl },
+      source: { uri: page.sourceUrl },
       // The library hands a URL outside this list to the system, without handleLoadRequest.
       originWhitelist: ['*'],
       mediaCapturePermissionGrantType: 'deny',
       allowsBackForwardNavigationGestures: true,
       onShouldStartLoadWithRequest: handleLoadRequest,
+      // Otherwise Android gives a target="_blank" link to a detached WebView that has no policy.
+      onOpenWindow: ({ nativeEvent: { targetUrl } }) =>
+        openExternally(targetUrl, getNewWindowHandler(targetUrl)),
       onNavigationStateChange: handleNavigation,
       onLoadProgress: ({ nativeEvent }) => updatePage({ progress: nativeEvent.progress }),
+      onLoad: () => updatePage({ hasLoaded: true }),
       onError: handleFailure,
       onRenderProcessGone: handleFailure,
       onContentProcessDidTerminate: handleFailure,

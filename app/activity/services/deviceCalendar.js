@@ -10,11 +10,21 @@ function isPermissionRequired() {
   );
 }
 
+async function presentDialog(event) {
+  if (isPermissionRequired() && !(await requestCalendarPermissionsAsync()).granted) return false;
+  await createEventInCalendarAsync(event);
+  return true;
+}
+
+// iOS rejects a second dialog while one is open, so both presses of a double tap share the first.
+let pendingDialog = null;
+
 export const deviceCalendar = {
   /** Opens the system's add-event dialog. Resolves to false if the user denies the permission. */
-  async openEventDialog(event) {
-    if (isPermissionRequired() && !(await requestCalendarPermissionsAsync()).granted) return false;
-    await createEventInCalendarAsync(event);
-    return true;
+  openEventDialog(event) {
+    pendingDialog ??= presentDialog(event).finally(() => {
+      pendingDialog = null;
+    });
+    return pendingDialog;
   },
 };

@@ -27,3 +27,11 @@ test.each([
     expect(createEventInCalendarAsync).toHaveBeenCalledTimes(dialogCount);
   },
 );
+
+test('a second call while the dialog is open opens no other', async () => {
+  Object.assign(Platform, { OS: 'ios', Version: '17.0' });
+
+  await Promise.all([deviceCalendar.openEventDialog({}), deviceCalendar.openEventDialog({})]);
+
+  expect(createEventInCalendarAsync).toHaveBeenCalledTimes(1);
+});

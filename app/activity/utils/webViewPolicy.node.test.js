@@ -12,6 +12,8 @@ test.each([
   [{ url: 'about:blank', isTopFrame: false }, 'webView'],
   [{ url: 'http://example.cat' }, 'browser'],
   [{ url: 'http://example.cat', isTopFrame: false }, 'none'],
+  [{ url: 'https://example.cat/programa.PDF?v=2' }, 'browser'],
+  [{ url: 'https://example.cat/programa.pdf', isTopFrame: false }, 'webView'],
   [{ url: 'mailto:hola@example.cat' }, 'system'],
   [{ url: 'tel:930000000', isTopFrame: false }, 'none'],
   [{ url: 'intent://example#Intent;end' }, 'none'],
