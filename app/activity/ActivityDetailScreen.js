@@ -41,7 +41,7 @@ function UnavailableState() {
 
 /** Route params: `{ id }`. */
 export default function ActivityDetailScreen({ route }) {
-  const { data: activity, status, error, refetch } = useActivity(route.params.id);
+  const { activity, status, error, refetch } = useActivity(route.params.id);
 
   if (activity) {
     return (

@@ -9,11 +9,11 @@ import OverlayHeader from './components/OverlayHeader.js';
 
 const MAX_SCALE = 4;
 
-/** Shows a photo whole, with pinch and double-tap zoom. Route params: `{ photo, title }`. */
+/** A whole photo, with pinch and double-tap zoom. Route params: `{ url, aspectRatio, title }`. */
 export default function PhotoViewerScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { photo, title } = route.params;
-  const size = fitContainer(photo.width / photo.height, useWindowDimensions());
+  const { url, aspectRatio, title } = route.params;
+  const size = fitContainer(aspectRatio, useWindowDimensions());
 
   return (
     <View style={styles.screen}>
@@ -24,7 +24,7 @@ export default function PhotoViewerScreen({ navigation, route }) {
         <Image
           accessible
           accessibilityLabel={t('activity.photoViewer.photoOf', { title })}
-          source={photo.url}
+          source={url}
           cachePolicy="memory-disk"
           allowDownscaling={false}
           style={size}

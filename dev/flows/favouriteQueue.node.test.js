@@ -9,6 +9,7 @@ import {
 } from '../testing/setUpFavouritesService.js';
 
 jest.mock('@cercavila/app/common/utils/showToast.js', () => ({ showToast: jest.fn() }));
+jest.mock('expo-image', () => ({}));
 jest.useFakeTimers();
 
 const fixture = setUpFavouritesService();
@@ -82,6 +83,15 @@ describe('the queue', () => {
     },
   );
 
+  test('repeats a change whose request a kill interrupted', async () => {
+    fixture.callAsMember.mockReturnValueOnce(new Promise(() => {}));
+    await addFavourites('a');
+
+    await fixture.restartService();
+
+    expect([...fixture.server.activityIds]).toEqual(['a']);
+  });
+
   test('is sent even if the stored cache is unreadable', async () => {
     await fixture.setOnline(false);
     await addFavourites('a');
@@ -92,6 +102,32 @@ describe('the queue', () => {
 
     expect(fixture.getFavouriteIds()).toEqual(['a']);
   });
+});
+
+test.each([
+  ['favouriteQueue', '"changes":[', '7,'],
+  ['favourites', '"entriesById":{', '"z":7,'],
+])('an unreadable item of %s loses no other item', async (storeName, prefix, unreadableItem) => {
+  const { entries } = fixture.storage;
+  const key = `cercavila.${storeName}`;
+  await fixture.setOnline(false);
+  await addFavourites('a');
+  entries.set(key, entries.get(key).replace(prefix, prefix + unreadableItem));
+
+  await fixture.restartService();
+
+  expect(fixture.getFavouriteIds()).toEqual(['a']);
+  expect(fixture.favourites.hasPendingChanges()).toBe(true);
+});
+
+test('an Undo after sign-out stores nothing', async () => {
+  await fixture.setUserId(null);
+  await fixture.clearUserData();
+
+  await addFavourites('a');
+
+  expect(fixture.getFavouriteIds()).toEqual([]);
+  expect(fixture.favourites.hasPendingChanges()).toBe(false);
 });
 
 describe('with a queued change of a user whose session lapsed', () => {
@@ -138,6 +174,25 @@ describe('a slow list response', () => {
     await releaseResponse();
 
     expect(fixture.getFavouriteIds()).toEqual(['b']);
+  });
+
+  test('does not answer a later refresh', async () => {
+    fixture.server.activityIds.add('b');
+    fixture.favourites.refreshList();
+    await flushPromises();
+
+    await releaseResponse();
+
+    expect(fixture.getFavouriteIds()).toEqual(['a', 'b']);
+  });
+
+  test('is not shown to a user who signed in meanwhile', async () => {
+    await fixture.setUserId('jordi');
+    await fixture.setOnline(false);
+
+    await releaseResponse();
+
+    expect(fixture.getFavouriteIds()).toEqual([]);
   });
 
   test('stores nothing of a user who signed out meanwhile', async () => {

@@ -11,7 +11,7 @@ import useCardLayout from '../hooks/useCardLayout.js';
 import useFormatContext from '../hooks/useFormatContext.js';
 import useOpenActivity from '../hooks/useOpenActivity.js';
 import { formatSchedule } from '../utils/formatDates.js';
-import { formatPrice } from '../utils/formatPrice.js';
+import { formatPrice, isPriceKnown } from '../utils/formatPrice.js';
 import { joinParts } from '../utils/joinParts.js';
 import ActivityThumbnail from './ActivityThumbnail.js';
 import { cardStyles } from './cardStyles.js';
@@ -58,7 +58,7 @@ function ActivityCard({ activity, rangeStartDay, onPress, onRemoveFavourite, ...
             <AppText variant="small" color={colors.muted} numberOfLines={2}>
               {location}
             </AppText>
-            <PriceText activity={activity} variant="label" />
+            <PriceText activity={activity} variant={isPriceKnown(activity) ? 'label' : 'small'} />
           </View>
         </View>
       </Touchable>

@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import Button from '../../common/components/Button.js';
 
-/** Leads from an empty state in any tab to Explore's results. */
+/** Leads from an empty state on any screen to Explore's results. */
 export default function ExploreButton() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <Button
       label={t('activity.exploreActivities')}
-      onPress={() => navigation.navigate('ExploreTab', { screen: 'Explore', pop: true })}
+      onPress={() => navigation.popTo('Tabs', { screen: 'ExploreTab' })}
     />
   );
 }

@@ -2,6 +2,7 @@ import { uuidSchema } from '@cercavila/functions/domain';
 import { useQuery } from '@tanstack/react-query';
 
 import useServices from '../../common/hooks/useServices.js';
+import useFavouriteEntry from '../../favourites/hooks/useFavouriteEntry.js';
 import { getActivityQueryKey } from '../utils/getActivityQueryKey.js';
 
 async function fetchActivity(apiClient, id) {
@@ -15,11 +16,18 @@ async function fetchActivity(apiClient, id) {
   }
 }
 
-/** Returns the query of an activity. Its `data` is null if the activity is not available. */
+/**
+ * Returns `{ activity, status, error, refetch }`. `activity` is null if it is not available. Until
+ * the query has data, as after a deep link, a favourite is shown from its stored copy.
+ */
 export default function useActivity(activityId) {
   const { apiClient } = useServices();
-  return useQuery({
+  const storedActivity = useFavouriteEntry(activityId, (entry) =>
+    entry?.isWithdrawn ? undefined : entry?.activity,
+  );
+  const { data, status, error, refetch } = useQuery({
     queryKey: getActivityQueryKey(activityId),
     queryFn: () => fetchActivity(apiClient, activityId),
   });
+  return { activity: data === undefined ? storedActivity : data, status, error, refetch };
 }

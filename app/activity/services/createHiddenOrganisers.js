@@ -2,10 +2,11 @@ import { LIMITS } from '@cercavila/functions/domain';
 import { z } from 'zod';
 
 import { createPersistedStore } from '../../common/services/createPersistedStore.js';
+import { createStoredListSchema } from '../utils/createStoredListSchema.js';
 
-const organisersSchema = z
-  .array(z.object({ id: z.string(), name: z.string() }))
-  .max(LIMITS.maxHiddenOrganisers);
+const organisersSchema = createStoredListSchema(
+  z.object({ id: z.string().min(1), name: z.string() }),
+).transform((organisers) => organisers.slice(0, LIMITS.maxHiddenOrganisers));
 
 /** Keeps the organisers that searches exclude. They belong to the phone, so visitors have them too. */
 export function createHiddenOrganisers({ storage }) {

@@ -19,3 +19,14 @@ test.each([
   expect(hideOrganiser({ id, name: 'Ateneu' })).toBe(expectedResult);
   expect(store.getState().organisers).toHaveLength(LIMITS.maxHiddenOrganisers);
 });
+
+test('an unreadable stored organiser is dropped, and the others stay hidden', async () => {
+  const organiser = { id: 'organiser-0', name: 'Ateneu' };
+  const storedText = JSON.stringify({ state: { organisers: [{ id: 7 }, organiser] }, version: 1 });
+  const storage = { getItem: async () => storedText, setItem: () => {} };
+  const { store } = createHiddenOrganisers({ storage });
+
+  await store.hydration;
+
+  expect(store.getState().organisers).toEqual([organiser]);
+});

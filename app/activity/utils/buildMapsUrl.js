@@ -1,8 +1,8 @@
 import { formatAddress } from './formatAddress.js';
 
 /**
- * Returns the link that opens the activity's location in the maps app of `platform`. Approximate
- * coordinates are a town's centre, so the link then searches near them for the address text.
+ * Returns the link that opens the activity's location in the maps app of `platform`. If the
+ * coordinates are approximate, the link searches near them for the address text.
  */
 export function buildMapsUrl(activity, platform) {
   const coordinates = `${activity.lat},${activity.lng}`;

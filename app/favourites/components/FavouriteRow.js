@@ -1,5 +1,4 @@
-import { useRecyclingState } from '@shopify/flash-list';
-import { memo, useLayoutEffect, useRef } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -18,20 +17,23 @@ const SWIPE_THRESHOLD = 110;
 function FavouriteRow({ entry: { id, activity, isWithdrawn } }) {
   const { t } = useTranslation();
   const { favourites } = useServices();
-  const swipeableRef = useRef(null);
-  const [isSwiping, setIsSwiping] = useRecyclingState(false, [id]);
+  const [isSwiping, setIsSwiping] = useState(false);
+  const [swipeCount, setSwipeCount] = useState(0);
   const CardComponent = isWithdrawn ? WithdrawnCard : ActivityCard;
-
-  // FlashList reuses a swiped row for another entry.
-  useLayoutEffect(() => {
-    swipeableRef.current.reset();
-  }, [id]);
 
   function handleRemove() {
     favourites.remove(id);
     const undoAction = { label: t('common.undo'), onPress: () => favourites.add(activity) };
     // The server refuses to add an activity that is not published.
     showToast(t('favourites.removed'), { tone: 'info', action: isWithdrawn ? null : undoAction });
+  }
+
+  // FlashList reuses this row for another entry, so it gets a new Swipeable. The library's reset()
+  // leaves the action visible and a tap gesture enabled, which competes with the card's press.
+  function handleSwipeOpen() {
+    handleRemove();
+    setIsSwiping(false);
+    setSwipeCount((count) => count + 1);
   }
 
   const renderRemoveAction = () => (
@@ -43,14 +45,14 @@ function FavouriteRow({ entry: { id, activity, isWithdrawn } }) {
 
   return (
     <Swipeable
-      ref={swipeableRef}
+      key={swipeCount}
       containerStyle={styles.row}
       overshootRight={false}
       rightThreshold={SWIPE_THRESHOLD}
       renderRightActions={renderRemoveAction}
       onSwipeableOpenStartDrag={() => setIsSwiping(true)}
       onSwipeableWillClose={() => setIsSwiping(false)}
-      onSwipeableOpen={handleRemove}
+      onSwipeableOpen={handleSwipeOpen}
     >
       <CardComponent
         activity={activity}

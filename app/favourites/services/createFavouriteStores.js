@@ -1,7 +1,9 @@
 import { z } from 'zod';
 
+import { createStoredListSchema } from '../../activity/utils/createStoredListSchema.js';
 import { storedActivitySchema } from '../../activity/utils/storedActivitySchema.js';
 import { createPersistedStore } from '../../common/services/createPersistedStore.js';
+import { indexEntries } from '../utils/favouriteEntries.js';
 import { fitStorageBudget } from '../utils/fitStorageBudget.js';
 
 const userIdSchema = z.string().nullable();
@@ -10,6 +12,11 @@ const entrySchema = z.object({
   activity: storedActivitySchema.nullable().catch(null),
   isWithdrawn: z.boolean(),
 });
+const entriesByIdSchema = z
+  .record(z.string(), z.unknown())
+  .transform(Object.values)
+  .pipe(createStoredListSchema(entrySchema))
+  .transform(indexEntries);
 const changeSchema = z.object({ activityId: z.string(), isFavourite: z.boolean() });
 
 const EMPTY_CACHE = { userId: null, entriesById: {}, hasLoadedList: false };
@@ -27,7 +34,7 @@ export function createFavouriteStores({ storage, clock }) {
     version: 1,
     fieldSchemas: {
       userId: userIdSchema,
-      entriesById: z.record(z.string(), entrySchema),
+      entriesById: entriesByIdSchema,
       hasLoadedList: z.boolean(),
     },
     initialState: EMPTY_CACHE,
@@ -44,7 +51,7 @@ export function createFavouriteStores({ storage, clock }) {
     storage,
     name: 'favouriteQueue',
     version: 1,
-    fieldSchemas: { userId: userIdSchema, changes: z.array(changeSchema) },
+    fieldSchemas: { userId: userIdSchema, changes: createStoredListSchema(changeSchema) },
     initialState: EMPTY_QUEUE,
   });
 

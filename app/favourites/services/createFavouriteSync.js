@@ -9,7 +9,8 @@ const RETRY_DELAY_MS = { min: 2000, max: 60_000 };
 /**
  * Returns the worker that sends the queue and loads the list. It makes one request at a time, so
  * every change newer than a list response is still in the queue when that response arrives.
- * `statusStore` has the `error` of the last run.
+ * `statusStore` has the `error` of the last run. onSynced follows each response that leaves the
+ * queue empty.
  */
 export function createFavouriteSync({
   apiClient,
@@ -17,6 +18,7 @@ export function createFavouriteSync({
   cacheStore,
   queueStore,
   onChangeRejected,
+  onSynced,
 }) {
   const statusStore = createStore(() => ({ error: null }));
   let lastRun = Promise.resolve();
@@ -56,9 +58,13 @@ export function createFavouriteSync({
 
   async function loadList() {
     const ownerId = getOwnerId();
-    const response = await apiClient.callAsMember('listFavourites');
-    if (isDisposed || getOwnerId() !== ownerId) return;
+    // Cleared first, so that a refresh during this request gets a newer response.
     isListStale = false;
+    const response = await apiClient.callAsMember('listFavourites').catch((error) => {
+      isListStale = true;
+      throw error;
+    });
+    if (isDisposed || getOwnerId() !== ownerId) return;
     cacheStore.setState(({ entriesById }) => ({
       entriesById: mergeListResponse(response, entriesById, getChanges()),
       hasLoadedList: true,
@@ -79,6 +85,7 @@ export function createFavouriteSync({
         const [change] = getChanges();
         await (change ? sendChange(change) : loadList());
         retryDelayMs = RETRY_DELAY_MS.min;
+        if (getChanges().length === 0) onSynced();
       }
     } catch (error) {
       statusStore.setState({ error });

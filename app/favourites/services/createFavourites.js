@@ -6,6 +6,7 @@ import { showToast } from '../../common/utils/showToast.js';
 import { createEntry, omitEntry } from '../utils/favouriteEntries.js';
 import { createFavouriteStores } from './createFavouriteStores.js';
 import { createFavouriteSync } from './createFavouriteSync.js';
+import { createPhotoPrefetcher } from './createPhotoPrefetcher.js';
 
 /**
  * Returns the favourites of the signed-in user. `add` and `remove` change cacheStore without
@@ -13,12 +14,14 @@ import { createFavouriteSync } from './createFavouriteSync.js';
  */
 export function createFavourites({ apiClient, clock, i18n, session, storage }) {
   const { cacheStore, queueStore, setOwner, hydration } = createFavouriteStores({ storage, clock });
+  const prefetchPhotos = createPhotoPrefetcher(clock);
   const sync = createFavouriteSync({
     apiClient,
     session,
     cacheStore,
     queueStore,
     onChangeRejected: showRejection,
+    onSynced: () => prefetchPhotos(cacheStore.getState().entriesById),
   });
 
   /** A rejection can arrive long after the change, so it names addedActivity. A removal has none. */
@@ -32,6 +35,8 @@ export function createFavourites({ apiClient, clock, i18n, session, storage }) {
 
   /** Only the last change of an activity matters, so it replaces the earlier one in the queue. */
   function applyChange(change, entriesById) {
+    // The Undo of a toast can outlive a sign-out.
+    if (queueStore.getState().userId === null) return;
     queueStore.setState(({ changes }) => ({
       changes: [...changes.filter(({ activityId }) => activityId !== change.activityId), change],
     }));

@@ -80,6 +80,24 @@ export async function captureDetailNotices(scene) {
   await capture('detail-offline');
 }
 
+export async function captureDraftDetail(scene) {
+  const { page, openApp, capture, t, backend } = scene;
+  const organiser = await backend.createOrganiser();
+  const { id } = backend.buildActivityFields();
+  const { body } = await backend.callRoute(
+    'createActivity',
+    { id, title: 'Caramelles' },
+    organiser,
+  );
+  // A cold start sends getActivity before the session has a token.
+  await page.route('**/getActivity', (route) =>
+    route.fulfill({ json: body, headers: { 'Access-Control-Allow-Origin': '*' } }),
+  );
+  await openApp({ user: organiser, urlPath: `/activities/${id}` });
+  await page.getByText(t('activity.detail.notPublished')).waitFor();
+  await capture('detail-draft');
+}
+
 export async function captureDetailPlaceholders({ page, openApp, capture, t, sample }) {
   await openApp({ urlPath: '/activities/unknown' });
   await page.getByText(t('activity.removed.title')).waitFor();
@@ -108,6 +126,7 @@ export async function captureModeration(scene) {
 
   await pressButton(scene, 'activity.hiddenOrganisers.hide');
   await capture('detail-organiser-hidden');
+  await pressButton(scene, 'common.back');
   await openTab(scene, 'account');
   await page.getByRole('button', { name: t('activity.hiddenOrganisers.title') }).click();
   await capture('hidden-organisers');

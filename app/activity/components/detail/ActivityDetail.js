@@ -1,6 +1,6 @@
 import { getDisplayStatus, getLocalisedText } from '@cercavila/functions/domain';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import AppText from '../../../common/components/AppText.js';
 import useServices from '../../../common/hooks/useServices.js';
@@ -18,16 +18,19 @@ import DetailNotice from './DetailNotice.js';
 import DetailPicture from './DetailPicture.js';
 import DetailScrollView from './DetailScrollView.js';
 
+const SHARE_ICON = Platform.OS === 'android' ? 'share-social-outline' : 'share-outline';
+
 export default function ActivityDetail({ activity, refreshError, onRetry }) {
   const { t, i18n } = useTranslation();
   const { clock } = useServices();
   const actions = useActivityActions(activity);
   const { title, description } = getLocalisedText(activity, i18n.language);
   const displayStatus = getDisplayStatus(activity, clock.now());
+  const handleOpenOriginalPage = activity.sourceUrl ? actions.openOriginalPage : null;
 
   const shareButton = activity.status === 'published' && (
     <OverlayButton
-      icon="share-outline"
+      icon={SHARE_ICON}
       label={t('activity.detail.share')}
       onPress={actions.shareActivity}
     />
@@ -45,7 +48,7 @@ export default function ActivityDetail({ activity, refreshError, onRetry }) {
         <DetailFacts activity={activity} />
         <DetailButtons
           onAddToCalendar={displayStatus === 'published' ? actions.addToCalendar : null}
-          onOpenOriginalPage={activity.sourceUrl ? actions.openOriginalPage : null}
+          onOpenOriginalPage={handleOpenOriginalPage}
         />
         <DetailDescription description={description} />
         <DetailLocation activity={activity} onOpenMapsApp={actions.openMapsApp} />
@@ -56,7 +59,7 @@ export default function ActivityDetail({ activity, refreshError, onRetry }) {
           </AppText>
         )}
       </DetailScrollView>
-      <DetailFooter activity={activity} />
+      <DetailFooter activity={activity} onOpenOriginalPage={handleOpenOriginalPage} />
     </View>
   );
 }

@@ -76,6 +76,6 @@ const styles = StyleSheet.create({
     borderBottomColor: colors.border,
     backgroundColor: colors.background,
   },
-  headerTitle: { flex: 1, paddingHorizontal: spacing.md },
+  headerTitle: { flex: 1, paddingHorizontal: spacing.md, pointerEvents: 'none' },
   body: { gap: spacing.xl, paddingHorizontal: spacing.lg, paddingVertical: spacing.xl },
 });
