@@ -1,7 +1,8 @@
 import { BottomSheetBackdrop, BottomSheetModal } from '@gorhom/bottom-sheet';
-import { useEffect, useRef } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback, useEffect, useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radii, spacing } from '../theme.js';
@@ -28,25 +29,52 @@ function Handle() {
   return <View style={styles.handle} />;
 }
 
-/**
- * A modal bottom sheet that is open while it is mounted. `children` start with a BottomSheetView
- * or one of the library's scrollables. They render at the root, so they have no screen context.
- */
-export default function Sheet({ onDismiss, ...sheetProps }) {
+/** Returns a stable function that calls the latest `callback`, or nothing after the unmount. */
+function useMountedCallback(callback) {
+  const callbackRef = useRef(null);
+  useEffect(() => {
+    callbackRef.current = callback;
+    return () => {
+      callbackRef.current = null;
+    };
+  }, [callback]);
+  return useCallback(() => callbackRef.current?.(), []);
+}
+
+function PresentedSheet({ onDismiss, ...sheetProps }) {
   const sheetRef = useRef(null);
   const insets = useSafeAreaInsets();
+  // The library reports the end of the closing animation, by when the sheet can have been reopened.
+  const handleDismiss = useMountedCallback(onDismiss);
 
-  useEffect(() => {
-    sheetRef.current.present();
+  // Unless dismissed, a sheet that is unmounted before it starts to open stays in the portal.
+  useLayoutEffect(() => {
+    const sheet = sheetRef.current;
+    Keyboard.dismiss();
+    sheet.present();
+    return () => {
+      sheet.dismiss();
+      Keyboard.dismiss();
+    };
   }, []);
 
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onDismiss();
+      handleDismiss();
       return true;
     });
     return () => subscription.remove();
-  }, [onDismiss]);
+  }, [handleDismiss]);
+
+  // A sibling of the navigator, which it therefore hides from VoiceOver. View ignores aria-modal.
+  const ModalContainer = useCallback(
+    ({ children }) => (
+      <View accessibilityViewIsModal style={styles.container} onAccessibilityEscape={handleDismiss}>
+        {children}
+      </View>
+    ),
+    [handleDismiss],
+  );
 
   return (
     <BottomSheetModal
@@ -56,16 +84,28 @@ export default function Sheet({ onDismiss, ...sheetProps }) {
       accessibilityRole={null}
       backdropComponent={Backdrop}
       backgroundComponent={Background}
+      containerComponent={ModalContainer}
       handleComponent={Handle}
-      keyboardBlurBehavior="restore"
       topInset={insets.top + spacing.sm}
-      onDismiss={onDismiss}
+      onDismiss={handleDismiss}
       {...sheetProps}
     />
   );
 }
 
+/**
+ * A modal bottom sheet that is open while it is mounted and its screen has focus. `onDismiss` is
+ * called when the user closes it, and must unmount it.
+ *
+ * `children` render at the root, so they have no screen context. Without snapPoints, they start
+ * with a BottomSheetView or one of the library's scrollables.
+ */
+export default function Sheet(sheetProps) {
+  return useIsFocused() && <PresentedSheet {...sheetProps} />;
+}
+
 const styles = StyleSheet.create({
+  container: { pointerEvents: 'box-none', position: 'absolute', inset: 0 },
   background: {
     pointerEvents: 'none',
     borderTopLeftRadius: radii.sheet,

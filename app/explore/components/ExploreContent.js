@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import useRefreshOnFocus from '../hooks/useRefreshOnFocus.js';
 import useSearchParameters from '../hooks/useSearchParameters.js';
@@ -19,11 +19,6 @@ export default function ExploreContent() {
   const [areFiltersOpen, setAreFiltersOpen] = useState(false);
   useRefreshOnFocus();
 
-  function handleOpenFilters() {
-    Keyboard.dismiss();
-    setAreFiltersOpen(true);
-  }
-
   return (
     <>
       <View aria-hidden={areFiltersOpen} style={styles.content}>
@@ -31,7 +26,7 @@ export default function ExploreContent() {
           query={query}
           isMapShown={isMapShown}
           onToggleMap={() => setIsMapShown(!isMapShown)}
-          onOpenFilters={handleOpenFilters}
+          onOpenFilters={() => setAreFiltersOpen(true)}
         />
         {isMapShown ? (
           <SearchMap searchFilters={searchFilters} results={searchResults.results} />

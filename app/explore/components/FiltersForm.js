@@ -10,6 +10,7 @@ import Button from '../../common/components/Button.js';
 import IconButton from '../../common/components/IconButton.js';
 import ScreenFooter from '../../common/components/ScreenFooter.js';
 import ScreenScrollView from '../../common/components/ScreenScrollView.js';
+import useBottomInset from '../../common/hooks/useBottomInset.js';
 import { colors, spacing } from '../../common/theme.js';
 import { filtersFormSchema, toFiltersFormValues } from '../utils/filtersForm.js';
 import { DEFAULT_FILTERS } from '../utils/searchQuery.js';
@@ -28,6 +29,8 @@ export default function FiltersForm({ searchParameters, onApply, onClose }) {
   const { t, i18n } = useTranslation();
   const { query } = searchParameters;
   const scrollViewRef = useRef(null);
+  // The keyboard covers this part of the footer.
+  const bottomInset = useBottomInset();
   const { control, handleSubmit, reset } = useForm({
     mode: 'onTouched',
     resolver: zodResolver(filtersFormSchema),
@@ -35,7 +38,7 @@ export default function FiltersForm({ searchParameters, onApply, onClose }) {
   });
 
   return (
-    <View aria-modal style={styles.form} onAccessibilityEscape={onClose}>
+    <View style={styles.form}>
       <View style={styles.header}>
         <IconButton icon="close" label={t('common.close')} onPress={onClose} />
         <AppText role="heading" variant="title" maxFontSizeMultiplier={1.3} style={styles.title}>
@@ -63,7 +66,7 @@ export default function FiltersForm({ searchParameters, onApply, onClose }) {
         <PriceFilter control={control} />
         <SettingFilter control={control} />
       </ScreenScrollView>
-      <KeyboardStickyView>
+      <KeyboardStickyView offset={{ opened: Math.max(0, bottomInset - spacing.sm) }}>
         <ScreenFooter>
           <ApplyButton
             control={control}
