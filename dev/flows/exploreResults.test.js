@@ -1,42 +1,32 @@
+import { RESULTS_STALE_TIME_MS } from '@cercavila/app/explore/hooks/useResultSection.js';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { findCard, queryCard } from '../testing/activityActions.js';
+import { addFavourite, getRemoveFavouriteLabel, openActivity } from '../testing/activityActions.js';
+import { signInWithEmail } from '../testing/authActions.js';
 import {
+  expectListedTitle,
   expectListedTitles,
   getListedTitles,
   pullToRefresh,
   scrollResultsTo,
+  selectDateShortcut,
   toggleFreeOnly,
 } from '../testing/exploreActions.js';
-import { setUpFlow } from '../testing/setUpFlow.js';
+import { buildSeries, setUpExploreFlow } from '../testing/setUpExploreFlow.js';
 import { openTab, pressButton } from '../testing/userActions.js';
 
-const { backend, phone } = setUpFlow();
+// The artwork's paths are most of a card's elements, and slow every query of a long list.
+jest.mock('@cercavila/app/activity/components/CategoryArtwork.js', () => 'CategoryArtwork');
+
+const { backend, phone, launchAndList, readStoredJson, writeStoredState } = setUpExploreFlow();
 
 const ROUTE = 'searchActivities';
 const EXHIBITION = { startAt: '2026-12-01T09:00Z', endAt: '2027-03-01T19:00Z' };
 const FREE_AND_PAID = [{ title: 'Free' }, { title: 'Paid', isFree: false, priceEur: 10 }];
 
-/** Returns activities titled "Activity 0" and so on, in the order of the list. */
-function buildSeries(count, fields) {
-  return Array.from({ length: count }, (_, index) => ({
-    title: `Activity ${index}`,
-    distanceKm: 1 + index / 10,
-    ...fields,
-  }));
-}
-
-async function launchAndList(activities, launchOptions) {
-  await backend.createPublishedActivities(activities);
-  await phone.launchApp(launchOptions);
-  await waitFor(() => expect(getListedTitles()).not.toEqual([]));
-}
-
-function writeStoredState(name, state) {
-  phone.dependencies.storage.entries.set(
-    `cercavila.${name}`,
-    JSON.stringify({ version: 1, state }),
-  );
+async function leaveAndReturn() {
+  await openTab('Favourites');
+  await openTab('Explore');
 }
 
 describe('list', () => {
@@ -45,11 +35,11 @@ describe('list', () => {
     await expectListedTitles(['Concert']);
 
     await pressButton('Ongoing · 21');
-    await findCard('Activity 0');
+    await expectListedTitle('Activity 0');
     await scrollResultsTo(1500);
     await pressButton('Show more');
 
-    expect(await findCard('Activity 20')).toBeOnTheScreen();
+    await expectListedTitle('Activity 20');
   });
 
   test('scrolling lists each of 70 activities with one start and point exactly once', async () => {
@@ -75,11 +65,11 @@ describe('list', () => {
 
     await scrollResultsTo(1300);
     await screen.findByText(/^No connection/);
-    expect(queryCard('Activity 19')).toBeOnTheScreen();
+    expect(getListedTitles()).toContain('Activity 19');
 
     restoreNetwork();
     await pressButton('Retry');
-    expect(await findCard('Activity 20')).toBeOnTheScreen();
+    await expectListedTitle('Activity 20');
   });
 
   test('pull to refresh lists a new activity', async () => {
@@ -89,18 +79,6 @@ describe('list', () => {
     await pullToRefresh();
 
     await expectListedTitles(['Old', 'New']);
-  });
-
-  test('regaining focus lists a new activity at the same scroll position', async () => {
-    await launchAndList(buildSeries(22));
-    await scrollResultsTo(1400);
-    await findCard('Activity 21');
-    await openTab('Favourites');
-    await backend.createPublishedActivity({ title: 'New', distanceKm: 20 });
-
-    await openTab('Explore');
-
-    expect(await findCard('New')).toBeOnTheScreen();
   });
 
   test('a first load shows the skeleton, then an error with Retry', async () => {
@@ -137,7 +115,62 @@ describe('list', () => {
     await act(async () => releaseCallbacks.forEach((releaseResponse) => releaseResponse()));
 
     await expectListedTitles(['Free']);
-    expect(phone.dependencies.storage.entries.get('cercavila.searchResults')).not.toContain('Paid');
+    expect(readStoredJson('searchResults')).not.toContain('Paid');
+  });
+});
+
+describe('regaining focus', () => {
+  test('requests nothing while the results are fresh', async () => {
+    await launchAndList([{ title: 'Concert' }]);
+    const requestCount = phone.network.getRequests(ROUTE).length;
+
+    await leaveAndReturn();
+    await phone.resumeApp();
+
+    expect(phone.network.getRequests(ROUTE)).toHaveLength(requestCount);
+  });
+
+  test('refreshes stale results at the same scroll position', async () => {
+    await launchAndList(buildSeries(22));
+    await scrollResultsTo(1400);
+    await expectListedTitle('Activity 21');
+    await backend.createPublishedActivity({ title: 'New', distanceKm: 20 });
+
+    // TanStack Query reads Date.now, not the app's clock.
+    const dateNow = jest
+      .spyOn(Date, 'now')
+      .mockReturnValue(new Date().getTime() + RESULTS_STALE_TIME_MS);
+    await leaveAndReturn().finally(() => dateNow.mockRestore());
+
+    await expectListedTitle('New');
+  });
+
+  test('lists an organiser that is no longer hidden', async () => {
+    writeStoredState('hiddenOrganisers', { organisers: [{ id: 'choir', name: 'Choir' }] });
+    await launchAndList([{ title: 'Fair' }, { title: 'Concert', organiserId: 'choir' }]);
+    await openTab('Account');
+    await pressButton(/^Hidden organisers/);
+    await pressButton(/^Show/);
+
+    await openTab('Explore');
+
+    await expectListedTitles(['Fair', 'Concert']);
+  });
+
+  test('after sign-in keeps the scroll position and the filters, though the phone moved', async () => {
+    await launchAndList(buildSeries(21));
+    await toggleFreeOnly();
+    await expectListedTitle('Activity 0');
+    await scrollResultsTo(1400);
+    await expectListedTitle('Activity 20');
+    await addFavourite('Activity 20');
+
+    phone.dependencies.location.moveTo({ lat: 41.83, lng: 1.56 });
+    await phone.resumeApp();
+    await signInWithEmail(await backend.createMember());
+
+    expect(await screen.findByLabelText(getRemoveFavouriteLabel('Activity 20'))).toBeOnTheScreen();
+    expect(screen.getByLabelText('Free only')).toBeChecked();
   });
 });
 
@@ -161,52 +194,11 @@ describe('cache', () => {
 
     await phone.launchApp({ requestTimeoutMs: 50 });
 
-    await screen.findByText('The server is taking too long to answer.');
+    await screen.findByText('Couldn’t update');
     await expectListedTitles(['Concert']);
     const requestCount = phone.network.getRequests(ROUTE).length;
     await pressButton('Retry');
     expect(phone.network.getRequests(ROUTE).length).toBeGreaterThan(requestCount);
-  });
-
-  test('offline, is named and dated, and omits what has ended, until the reconnect', async () => {
-    await launchAndList([{ title: 'Ended', startAt: '2027-01-13T10:00Z' }, { title: 'Concert' }]);
-    await phone.setOnline(false);
-    backend.clock.setNow('2027-01-13T11:30Z');
-    await backend.createPublishedActivity({ title: 'New' });
-
-    await phone.launchApp();
-    await expectListedTitles(['Concert']);
-    expect(screen.getByRole('alert')).toHaveTextContent(
-      /^OfflineSaved 2 hours ago: Pinós, 25\skm · Any date$/,
-    );
-
-    await phone.setOnline(true);
-    await expectListedTitles(['Concert', 'New']);
-    expect(screen.queryByRole('alert')).toBeNull();
-  });
-
-  test('offline, stays under its own town after the phone has moved', async () => {
-    await launchAndList([{ title: 'Concert' }]);
-    await phone.setOnline(false);
-    phone.dependencies.location.moveTo({ lat: 42.5, lng: 0.85 });
-
-    await phone.launchApp();
-
-    await expectListedTitles(['Concert']);
-    expect(screen.getByRole('alert')).toHaveTextContent(/Pinós/);
-  });
-
-  test('offline, is not listed for a changed query, and can be restored', async () => {
-    await launchAndList(FREE_AND_PAID);
-    await phone.setOnline(false);
-
-    await toggleFreeOnly();
-    await screen.findByText(/^A new search needs a connection/);
-    await expectListedTitles([]);
-
-    await pressButton('Show saved search');
-    await expectListedTitles(['Free', 'Paid']);
-    expect(screen.getByRole('checkbox', { name: 'Free only' })).not.toBeChecked();
   });
 
   test('can be restored after a changed query has failed online', async () => {
@@ -229,14 +221,78 @@ describe('cache', () => {
 
     await expectListedTitles(['Concert']);
   });
+});
 
-  test('corrupt stored fields are reset, and the readable ones kept', async () => {
-    writeStoredState('searchQuery', { freeOnly: true, radiusKm: 0, dateRange: { dateTo: 7 } });
-    writeStoredState('searchOrigin', { origin: { source: 'picked', lat: 'north' } });
-    writeStoredState('searchResults', { cachedResults: { scheduled: { items: [null] } } });
+describe('offline, the cache', () => {
+  test('is named and dated, and omits what has ended, until the reconnect', async () => {
+    await launchAndList([{ title: 'Ended', startAt: '2027-01-13T10:00Z' }, { title: 'Concert' }]);
+    await phone.setOnline(false);
+    backend.clock.setNow('2027-01-13T11:30Z');
+    await backend.createPublishedActivity({ title: 'New' });
 
+    await phone.launchApp();
+    await expectListedTitles(['Concert']);
+    expect(screen.getByRole('alert')).toHaveTextContent(
+      /^OfflineSaved 2 hours ago: Pinós, 25\skm · Any date$/,
+    );
+
+    await phone.setOnline(true);
+    await expectListedTitles(['Concert', 'New']);
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
+  test('stays under its own town after the phone has moved', async () => {
+    await launchAndList([{ title: 'Concert' }]);
+    await phone.setOnline(false);
+    phone.dependencies.location.moveTo({ lat: 42.5, lng: 0.85 });
+
+    await phone.launchApp();
+
+    await expectListedTitles(['Concert']);
+    expect(screen.getByRole('alert')).toHaveTextContent(/Pinós/);
+  });
+
+  test('is not listed for a changed query, and can be restored', async () => {
     await launchAndList(FREE_AND_PAID);
+    await phone.setOnline(false);
 
-    await expectListedTitles(['Free']);
+    await toggleFreeOnly();
+    await screen.findByText(/^A new search needs a connection/);
+    await expectListedTitles([]);
+
+    await pressButton('Show saved search');
+    await expectListedTitles(['Free', 'Paid']);
+    expect(screen.getByRole('checkbox', { name: 'Free only' })).not.toBeChecked();
+  });
+
+  test('opens Saturday’s activity of a second page offline, after an online restart', async () => {
+    await launchAndList(buildSeries(21, { startAt: '2027-01-16T17:00Z' }));
+    await selectDateShortcut('This weekend');
+    await expectListedTitle('Activity 0');
+    await scrollResultsTo(1400);
+    await expectListedTitle('Activity 20');
+    backend.clock.setNow('2027-01-16T08:00Z');
+    await phone.launchApp();
+    await waitFor(() => expect(readStoredJson('searchResults')).toContain('2027-01-16T08:00'));
+
+    await phone.setOnline(false);
+    await phone.launchApp();
+    await expectListedTitle('Activity 0');
+    await scrollResultsTo(1400);
+    await openActivity('Activity 20');
+
+    expect(screen.getByRole('heading', { name: 'Activity 20' })).toBeOnTheScreen();
+  });
+
+  test('was not replaced by another search that had no matches', async () => {
+    await launchAndList([{ title: 'Paid', isFree: false, priceEur: 10 }]);
+    await toggleFreeOnly();
+    await screen.findByText(/^No activities match/);
+    await phone.setOnline(false);
+
+    await phone.launchApp();
+    await pressButton('Show saved search');
+
+    await expectListedTitles(['Paid']);
   });
 });

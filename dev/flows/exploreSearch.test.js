@@ -4,6 +4,7 @@ import { fireEventAsync, screen } from '@testing-library/react-native';
 import { createFakeLocation } from '../fakes/createFakeLocation.js';
 import { findCard } from '../testing/activityActions.js';
 import {
+  applyDateRange,
   applyFilters,
   expectListedTitles,
   findOriginChip,
@@ -13,41 +14,51 @@ import {
   toggleFreeOnly,
 } from '../testing/exploreActions.js';
 import { pickPlace } from '../testing/mapActions.js';
-import { setUpFlow } from '../testing/setUpFlow.js';
+import { setUpExploreFlow } from '../testing/setUpExploreFlow.js';
 import { fillField, pressButton, pressControl } from '../testing/userActions.js';
 
-const { backend, phone } = setUpFlow();
+const { backend, phone, launchWithActivities, writeStoredState } = setUpExploreFlow();
 
 const GIRONA = { lat: findTown('Girona').lat, lng: findTown('Girona').lng };
 const EMPTY_TEXT = 'No activities match — widen distance or dates';
 
 const buildPaidFields = (title, priceEur) => ({ title, isFree: false, priceEur });
 
-async function launchWithActivities(activities, launchOptions) {
-  await backend.createPublishedActivities(activities);
-  await phone.launchApp(launchOptions);
-}
-
-async function applyDateRange({ monthOffset, dayNames }) {
-  await openFilters();
-  await pressButton(/Choose dates/);
-  for (let index = 0; index < monthOffset; index += 1) await pressButton('Next month');
-  for (const dayName of dayNames) await pressButton(dayName);
-  await applyFilters();
-}
-
 describe('origin', () => {
   const activities = [{ title: 'Central' }, { title: 'Temps de Flors', ...GIRONA }];
 
-  test('follows the phone after a resume', async () => {
+  test('follows the phone after a resume an hour later', async () => {
     await launchWithActivities(activities);
     await findOriginChip('My location');
     await expectListedTitles(['Central']);
 
     phone.dependencies.location.moveTo(GIRONA);
+    backend.clock.setNow('2027-01-13T10:00Z');
     await phone.resumeApp();
 
     await expectListedTitles(['Temps de Flors']);
+  });
+
+  test('is located once, though closing the permission dialog resumes the app', async () => {
+    const location = createFakeLocation();
+    jest.spyOn(location, 'getCurrentCoordinates');
+    await phone.launchApp({ location });
+    await findOriginChip('My location');
+
+    await phone.resumeApp();
+
+    expect(location.getCurrentCoordinates).toHaveBeenCalledTimes(1);
+  });
+
+  test('is located on the return from granting the permission in Settings', async () => {
+    const location = createFakeLocation({ isGranted: false });
+    await phone.launchApp({ location });
+    await screen.findByText('Location access is off.');
+
+    jest.spyOn(location, 'getPermissionStatus').mockResolvedValue('granted');
+    await phone.resumeApp();
+
+    expect(await findOriginChip('My location')).toBeOnTheScreen();
   });
 
   test.each([
@@ -234,6 +245,17 @@ describe('filters', () => {
     await expectListedTitles(['Near']);
   });
 
+  test('the sheet does not cover an activity that a link opens', async () => {
+    const { id } = await backend.createPublishedActivity({ title: 'Concert' });
+    await phone.launchApp();
+    await openFilters();
+
+    await phone.openUrl(`cercavila://activities/${id}`);
+
+    await screen.findByRole('heading', { name: 'Concert' });
+    expect(screen.queryByText('Categories', { includeHiddenElements: true })).toBeNull();
+  });
+
   test('a short list ends with the next radius that adds matches', async () => {
     await launchWithActivities([{ title: 'Near' }, { title: 'Far', distanceKm: 60 }]);
 
@@ -254,4 +276,14 @@ describe('filters', () => {
     await expectListedTitles(['Sardanes', 'Òpera']);
     expect(screen.getByLabelText('Search activities')).toHaveDisplayValue('');
   });
+});
+
+test('corrupt stored fields are reset, and the readable ones kept', async () => {
+  writeStoredState('searchQuery', { freeOnly: true, radiusKm: 0, dateRange: { dateTo: 7 } });
+  writeStoredState('searchOrigin', { origin: { source: 'picked', lat: 'north' } });
+  writeStoredState('searchResults', { cachedResults: { scheduled: { items: [null] } } });
+
+  await launchWithActivities([{ title: 'Free' }, buildPaidFields('Paid', 10)]);
+
+  await expectListedTitles(['Free']);
 });

@@ -8,6 +8,11 @@ export function waitForCards({ page, t }) {
     .waitFor();
 }
 
+/** Waits for a search that can have no matches, as the weekend has on a Sunday night. */
+export function waitForResults({ page }) {
+  return page.getByRole('progressbar').first().waitFor({ state: 'detached' });
+}
+
 /** The button's label ends with the count of matches. */
 export function applyFilters({ page, t }) {
   return page.getByRole('button', { name: t('explore.filters.apply') }).click();

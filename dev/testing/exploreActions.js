@@ -5,6 +5,11 @@ import { pressButton, pressControl } from './userActions.js';
 
 const RESULTS_LABEL = 'Search results';
 
+/** A query by role and name takes long among the Filters sheet's many buttons. */
+async function pressByLabel(label) {
+  await fireEventAsync.press(await screen.findByLabelText(label));
+}
+
 export function toggleFreeOnly() {
   return pressControl('checkbox', 'Free only');
 }
@@ -27,7 +32,16 @@ export function openFilters() {
 }
 
 export function applyFilters() {
-  return pressButton(/^Apply/);
+  return pressByLabel(/^Apply/);
+}
+
+/** Opens the Filters sheet's calendar monthOffset months ahead, presses the days and applies. */
+export async function applyDateRange({ monthOffset, dayNames }) {
+  await openFilters();
+  await pressButton(/Choose dates/);
+  for (let index = 0; index < monthOffset; index += 1) await pressByLabel('Next month');
+  for (const dayName of dayNames) await pressByLabel(dayName);
+  await applyFilters();
 }
 
 /** Opens the Filters sheet, moves the slider and applies. */
@@ -46,6 +60,11 @@ export function getListedTitles() {
 /** Waits until the rendered cards have exactly these titles, in any order. */
 export function expectListedTitles(expectedTitles) {
   return waitFor(() => expect(getListedTitles().sort()).toEqual([...expectedTitles].sort()));
+}
+
+/** Waits for the card with this title. In a long list, it is much faster than a query by role. */
+export function expectListedTitle(title) {
+  return waitFor(() => expect(getListedTitles()).toContain(title));
 }
 
 export function pullToRefresh() {

@@ -7,10 +7,12 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../common/components/AppText.js';
 import { colors, MIN_TOUCH_SIZE } from '../../common/theme.js';
 
+// Without a text for each value from 0, VoiceOver reads the slider as a percentage.
+const SPOKEN_VALUES = Array.from({ length: LIMITS.radiusKm.max + 1 }, (_, value) => String(value));
+
 export default function DistanceFilter({ control }) {
   const { t, i18n } = useTranslation();
   const { value: radiusKm, onChange } = useController({ control, name: 'radiusKm' }).field;
-  const radiusText = formatKilometres(radiusKm, i18n.language);
 
   return (
     <View>
@@ -19,13 +21,14 @@ export default function DistanceFilter({ control }) {
           {t('explore.filters.distance')}
         </AppText>
         <AppText variant="cardTitle" color={colors.accentText}>
-          {radiusText}
+          {formatKilometres(radiusKm, i18n.language)}
         </AppText>
       </View>
       <Slider
         tapToSeek
         accessibilityLabel={t('explore.filters.distance')}
-        accessibilityValue={{ text: radiusText }}
+        accessibilityIncrements={SPOKEN_VALUES}
+        accessibilityUnits={t('explore.filters.kilometres')}
         minimumValue={LIMITS.radiusKm.min}
         maximumValue={LIMITS.radiusKm.max}
         step={1}

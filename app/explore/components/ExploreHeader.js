@@ -53,7 +53,7 @@ export default function ExploreHeader({ query, isMapShown, onToggleMap, onOpenFi
   return (
     <View style={styles.header}>
       <View style={styles.row}>
-        <OriginChip textVariant={isNarrow ? 'section' : 'title'} />
+        <OriginChip isCompact={isNarrow} />
         {!isNarrow && iconButtons}
       </View>
       <View style={[styles.row, styles.searchRow]}>

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import AppText from '../../common/components/AppText.js';
@@ -10,26 +10,33 @@ import { colors, MIN_TOUCH_SIZE, spacing } from '../../common/theme.js';
 import useOpenMapPicker from '../hooks/useOpenMapPicker.js';
 import { getOriginPlaceName, isLocationFailure } from '../utils/origin.js';
 
+// adjustsFontSizeToFit ignores minimumFontScale, and would shrink a long name to 4 points.
+const MAX_TITLE_LENGTH = 18;
+
 /** Names the search origin, as the screen's title, and opens the map picker. */
-export default function OriginChip({ textVariant }) {
+export default function OriginChip({ isCompact }) {
   const { t } = useTranslation();
   const openMapPicker = useOpenMapPicker();
   const { origin, locationStatus } = useStore(useServices().search.originStore);
   const isAtDevice = origin.source === 'device' && !isLocationFailure(locationStatus);
+  const isLocating = origin.source === 'centre' && locationStatus === 'pending';
   const name = isAtDevice ? t('common.myLocation') : getOriginPlaceName(origin, t);
 
   return (
     <Touchable
       aria-label={t('explore.origin.label', { name })}
       accessibilityHint={t('explore.pickPlace')}
+      aria-busy={isLocating}
       style={styles.chip}
       onPress={openMapPicker}
     >
-      <Icon name="location" size={22} color={colors.pin} />
+      {isLocating ? (
+        <ActivityIndicator aria-hidden color={colors.pin} />
+      ) : (
+        <Icon name="location" size={22} color={colors.pin} />
+      )}
       <AppText
-        adjustsFontSizeToFit
-        variant={textVariant}
-        minimumFontScale={0.75}
+        variant={isCompact || name.length > MAX_TITLE_LENGTH ? 'section' : 'title'}
         maxFontSizeMultiplier={1.2}
         numberOfLines={1}
         style={styles.name}

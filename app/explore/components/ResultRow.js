@@ -3,8 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import useFormatContext from '../../activity/hooks/useFormatContext.js';
 import ActivityCard from '../../activity/components/ActivityCard.js';
 import { formatDay } from '../../activity/utils/formatDates.js';
+import AppText from '../../common/components/AppText.js';
 import ListHeading from '../../common/components/ListHeading.js';
-import { spacing } from '../../common/theme.js';
+import { colors, spacing } from '../../common/theme.js';
 import NextPageRow from './NextPageRow.js';
 import OngoingToggle from './OngoingToggle.js';
 
@@ -29,6 +30,12 @@ export default function ResultRow({ row, sections, firstDay, onToggleOngoing }) 
       );
     case 'nextPage':
       return <NextPageRow section={sections[row.sectionName]} />;
+    case 'uncachedNote':
+      return (
+        <AppText variant="small" color={colors.muted} style={styles.note}>
+          {formatContext.t('explore.cache.uncached', { uncachedCount: row.uncachedCount })}
+        </AppText>
+      );
     default:
       return (
         <View style={styles.cardRow}>
@@ -40,4 +47,5 @@ export default function ResultRow({ row, sections, firstDay, onToggleOngoing }) 
 
 const styles = StyleSheet.create({
   cardRow: { paddingBottom: spacing.sm },
+  note: { paddingVertical: spacing.md, textAlign: 'center' },
 });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 
 import { REFRESH_CONTROL_COLORS, spacing } from '../../common/theme.js';
-import { hasItems } from '../utils/cachedResults.js';
+import { hasMatches } from '../utils/cachedResults.js';
 import ListPlaceholder from './ListPlaceholder.js';
 import LocationBanner from './LocationBanner.js';
 import ResultRows from './ResultRows.js';
@@ -38,7 +38,7 @@ export default function ResultsList({ searchResults, firstDay }) {
   };
   const locationBanner = <LocationBanner style={styles.banner} />;
 
-  if (!results || !hasItems(results)) {
+  if (!results || !hasMatches(results)) {
     return (
       <ListPlaceholder searchResults={searchResults} header={locationBanner} {...scrollProps} />
     );

@@ -3,6 +3,7 @@ import Banner from '../../common/components/Banner.js';
 import useIsOnline from '../../common/hooks/useIsOnline.js';
 import useServices from '../../common/hooks/useServices.js';
 import { getErrorMessage } from '../../common/i18n/errorMessages.js';
+import { isTransientError } from '../../common/services/createApiClient.js';
 import { describeAge, describeSearch } from '../utils/describeSearch.js';
 
 /** Offline or after a failed refresh, names the search that the results belong to, and their age. */
@@ -20,7 +21,7 @@ export default function StaleResultsBanner({ results, error, onRetry, style }) {
   const causeProps = isOnline
     ? {
         tone: 'danger',
-        title: getErrorMessage(t, error),
+        title: isTransientError(error) ? t('explore.updateFailed') : getErrorMessage(t, error),
         action: { label: t('common.retry'), onPress: onRetry },
       }
     : { tone: 'warning', icon: 'cloud-offline', title: t('common.offline') };

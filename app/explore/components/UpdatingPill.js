@@ -13,7 +13,7 @@ export default function UpdatingPill() {
       accessible
       role="progressbar"
       aria-label={t('explore.updating')}
-      style={[overlayStyles.surface, overlayStyles.pill, styles.position]}
+      style={[overlayStyles.surface, overlayStyles.pill, styles.pill]}
     >
       <ActivityIndicator color={colors.accentText} />
       <AppText variant="label">{t('explore.updating')}</AppText>
@@ -22,5 +22,10 @@ export default function UpdatingPill() {
 }
 
 const styles = StyleSheet.create({
-  position: { pointerEvents: 'none', position: 'absolute', bottom: spacing.lg },
+  pill: {
+    pointerEvents: 'none',
+    position: 'absolute',
+    bottom: spacing.lg,
+    backgroundColor: colors.accentSurface,
+  },
 });

@@ -1,10 +1,10 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useWatch } from 'react-hook-form';
 
-import useDebouncedValue from './useDebouncedValue.js';
 import useServices from '../../common/hooks/useServices.js';
 import { filtersFormSchema } from '../utils/filtersForm.js';
 import { buildSearchFilters } from '../utils/searchQuery.js';
+import useDebouncedValue from './useDebouncedValue.js';
 
 const DEBOUNCE_DELAY_MS = 200;
 

@@ -2,12 +2,20 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
-/** Refetches the visible search when the screen regains focus. A first load is not repeated. */
+import { RESULTS_STALE_TIME_MS } from './useResultSection.js';
+
+const STALE_SEARCH_QUERIES = {
+  queryKey: ['search'],
+  type: 'active',
+  predicate: (query) => query.isStaleByTime(RESULTS_STALE_TIME_MS),
+};
+
+/** When the screen regains focus, refetches the visible search if it is old, invalidated or failed. */
 export default function useRefreshOnFocus() {
   const queryClient = useQueryClient();
   useFocusEffect(
     useCallback(() => {
-      queryClient.invalidateQueries({ queryKey: ['search'] });
+      queryClient.refetchQueries(STALE_SEARCH_QUERIES, { cancelRefetch: false });
     }, [queryClient]),
   );
 }

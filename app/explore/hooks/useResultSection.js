@@ -1,7 +1,16 @@
+import { LIMITS } from '@cercavila/functions/domain';
 import { useInfiniteQuery } from '@tanstack/react-query';
 
 import useServices from '../../common/hooks/useServices.js';
 import { getSearchKey } from '../utils/searchQuery.js';
+
+// A refresh requests every loaded page again, which is too much for each return from a detail.
+export const RESULTS_STALE_TIME_MS = 5 * 60_000;
+
+/** The first page replaces the cached items, on screen and in storage, so it must cover them. */
+function getFirstPageLimit(cachedItems = []) {
+  return Math.min(Math.max(cachedItems.length, LIMITS.pageSize.default), LIMITS.pageSize.max);
+}
 
 function mergePages({ pages }) {
   // An activity that was rescheduled between two requests is on both pages; the later one is right.
@@ -20,22 +29,27 @@ function mergePages({ pages }) {
   };
 }
 
-/** Pages through the matches that are, or are not, long-running. */
-export default function useResultSection(searchFilters, { isLongRunning }) {
+/**
+ * Pages through one section of the matches.
+ * @param {'ongoing' | 'scheduled'} sectionName The long-running matches, or the rest.
+ * @param {object | null} cachedResults Those of the same search.
+ */
+export default function useResultSection(sectionName, searchFilters, cachedResults) {
   const { apiClient, clock } = useServices();
 
-  async function fetchPage({ pageParam: cursor }) {
-    const body = { ...searchFilters, isLongRunning, cursor };
+  async function fetchPage({ pageParam }) {
+    const body = { ...searchFilters, ...pageParam, isLongRunning: sectionName === 'ongoing' };
     const page = await apiClient.callPublic('searchActivities', body);
     return { ...page, fetchedAt: clock.now().toISOString() };
   }
 
   const pagesQuery = useInfiniteQuery({
-    queryKey: ['search', 'results', getSearchKey(searchFilters), { isLongRunning }],
+    queryKey: ['search', 'results', getSearchKey(searchFilters), sectionName],
     queryFn: fetchPage,
-    initialPageParam: null,
-    getNextPageParam: (page) => page.nextCursor,
+    initialPageParam: { limit: getFirstPageLimit(cachedResults?.[sectionName].items) },
+    getNextPageParam: ({ nextCursor }) => nextCursor && { cursor: nextCursor },
     select: mergePages,
+    staleTime: RESULTS_STALE_TIME_MS,
   });
   const { data, isFetching, isRefetching, isFetchNextPageError, refetch } = pagesQuery;
   const error = isFetching ? null : pagesQuery.error;

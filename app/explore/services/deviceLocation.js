@@ -13,10 +13,11 @@ export const deviceLocation = {
 
   /**
    * Rejects if location services are off, and can stay pending where there is no signal.
-   * With mayPrompt, Android first offers to turn the services on.
+   * With mayPrompt, Android first offers to turn the services on. isPrecise asks for 10 m, not 100.
    */
-  async getCurrentCoordinates({ mayPrompt = true } = {}) {
-    const options = { accuracy: Location.Accuracy.Balanced, mayShowUserSettingsDialog: mayPrompt };
+  async getCurrentCoordinates({ mayPrompt = true, isPrecise = false } = {}) {
+    const accuracy = isPrecise ? Location.Accuracy.High : Location.Accuracy.Balanced;
+    const options = { accuracy, mayShowUserSettingsDialog: mayPrompt };
     return toCoordinates(await Location.getCurrentPositionAsync(options));
   },
 

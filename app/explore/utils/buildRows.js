@@ -7,8 +7,13 @@ function buildActivityRow(sectionName, activity) {
   return { type: 'activity', key: `${sectionName}-${activity.id}`, activity };
 }
 
-function buildNextPageRows(sectionName, { hasNextPage }) {
-  return hasNextPage ? [{ type: 'nextPage', key: `${sectionName}-nextPage`, sectionName }] : [];
+/** Ends a section that has more matches than items. A cached section has no hasNextPage. */
+function buildRemainderRows(sectionName, { items, totalCount, hasNextPage }) {
+  // FlashList holds the first visible key in place, so a constant one would skip the new page.
+  const key = `${sectionName}-after-${items.length}`;
+  if (hasNextPage) return [{ type: 'nextPage', key, sectionName }];
+  const uncachedCount = hasNextPage === undefined ? totalCount - items.length : 0;
+  return uncachedCount > 0 ? [{ type: 'uncachedNote', key, uncachedCount }] : [];
 }
 
 /** Returns activities of different categories, whose thumbnails therefore differ. */
@@ -19,7 +24,7 @@ function selectPreviewActivities(activities) {
 
 function buildOngoingRows({ ongoing, scheduled }, isExpanded) {
   const { items, totalCount } = ongoing;
-  if (items.length === 0) return [];
+  if (items.length === 0 && !ongoing.hasNextPage) return [];
   const isCollapsible = totalCount > MAX_UNCOLLAPSED_ONGOING_COUNT && scheduled.items.length > 0;
   const type = isCollapsible ? 'ongoingToggle' : 'ongoingHeading';
   const previewActivities = selectPreviewActivities(items);
@@ -28,7 +33,7 @@ function buildOngoingRows({ ongoing, scheduled }, isExpanded) {
   return [
     heading,
     ...items.map((activity) => buildActivityRow('ongoing', activity)),
-    ...buildNextPageRows('ongoing', ongoing),
+    ...buildRemainderRows('ongoing', ongoing),
   ];
 }
 
@@ -42,7 +47,7 @@ function buildScheduledRows(scheduled, firstDay) {
     rows.push(buildActivityRow('scheduled', activity));
     previousDay = day;
   }
-  return [...rows, ...buildNextPageRows('scheduled', scheduled)];
+  return [...rows, ...buildRemainderRows('scheduled', scheduled)];
 }
 
 /**

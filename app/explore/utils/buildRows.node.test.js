@@ -47,7 +47,13 @@ test.each([
   },
 );
 
-test('ends each section that has more pages with its own row', () => {
+test('a section whose loaded items were all removed still offers its next page', () => {
+  const results = { ongoing: buildOngoing(0, true), scheduled: buildSection([]) };
+
+  expect(getRowKeys(results)).toEqual(['ongoingHeading', 'ongoing-after-0']);
+});
+
+test('ends each section that has more pages with a row that is keyed by its item count', () => {
   const results = {
     ongoing: buildOngoing(4, true),
     scheduled: buildSection([`${SATURDAY}T10:00:00Z`], true),
@@ -55,9 +61,16 @@ test('ends each section that has more pages with its own row', () => {
 
   expect(getRowKeys(results, true).slice(4)).toEqual([
     'ongoing-3',
-    'ongoing-nextPage',
+    'ongoing-after-4',
     SATURDAY,
     'scheduled-0',
-    'scheduled-nextPage',
+    'scheduled-after-1',
   ]);
+});
+
+test('ends a cached section with the count of the matches that were not cached', () => {
+  const { items } = buildSection([`${SATURDAY}T10:00:00Z`]);
+  const results = { ongoing: buildOngoing(0), scheduled: { items, totalCount: 13 } };
+
+  expect(buildRows(results, { firstDay: SATURDAY }).at(-1)).toMatchObject({ uncachedCount: 12 });
 });

@@ -41,7 +41,9 @@ export const querySchema = z.object({
 
 /** Returns a string that is equal for two queries if and only if they select the same. */
 export function getQueryHash(query) {
-  return hashKey([{ ...query, categories: [...query.categories].sort() }]);
+  return hashKey([
+    { ...query, categories: [...query.categories].sort(), searchText: query.searchText.trim() },
+  ]);
 }
 
 /** Removes the days before today from dateRange. A range that has passed yields to the shortcut. */
@@ -62,6 +64,7 @@ export function buildSearchFilters(query, { origin, today, excludedOrganiserIds 
   const { dateRange, dateShortcut, ...fields } = query;
   return {
     ...fields,
+    searchText: query.searchText.trim(),
     ...getSearchedDays(query, today),
     originLat: origin.lat,
     originLng: origin.lng,

@@ -51,9 +51,9 @@ test.each([
   expect(countActiveFilters({ ...DEFAULT_QUERY, ...fields })).toBe(expectedCount);
 });
 
-test('getQueryHash ignores the order of fields and categories', () => {
-  expect(getQueryHash({ radiusKm: 5, categories: ['music', 'games'] })).toBe(
-    getQueryHash({ categories: ['games', 'music'], radiusKm: 5 }),
+test('getQueryHash ignores the order of fields and categories, and spaces around searchText', () => {
+  expect(getQueryHash({ searchText: 'jazz', categories: ['music', 'games'] })).toBe(
+    getQueryHash({ categories: ['games', 'music'], searchText: 'jazz ' }),
   );
 });
 

@@ -8,6 +8,7 @@ import {
   selectShortcut,
   toggleCheckbox,
   waitForCards,
+  waitForResults,
 } from '../exploreSteps.js';
 import { pressButton } from '../userSteps.js';
 
@@ -22,7 +23,7 @@ export async function captureExploreList(scene) {
 
   await selectShortcut(scene, 'weekend');
   await toggleCheckbox(scene, 'explore.freeOnly');
-  await waitForCards(scene);
+  await waitForResults(scene);
   await capture('explore-weekend-free');
 
   await page.getByRole('searchbox').fill('xilòfon');
@@ -75,7 +76,10 @@ export async function captureExploreFaults(scene) {
   await capture('explore-error');
 
   await page.unroute(SEARCH_URL_PATTERN);
-  await pressButton(scene, 'common.retry');
+  await page.context().setOffline(true);
+  await capture('explore-offline-no-cache');
+
+  await page.context().setOffline(false);
   await waitForCards(scene);
   await page.route(SEARCH_URL_PATTERN, (route) => pendingRoutes.push(route));
   await page.reload();
@@ -89,6 +93,9 @@ export async function captureExploreFaults(scene) {
   await page.unroute(SEARCH_URL_PATTERN);
   await page.context().setOffline(true);
   await capture('explore-offline');
+
+  await scrollDown(scene, 10_000);
+  await capture('explore-offline-end');
 
   await selectShortcut(scene, 'today');
   await capture('explore-offline-changed-query');
@@ -113,12 +120,12 @@ export async function captureExploreOngoing(scene) {
 
 /** A city, a town and a rural area. Most telling with a real agenda, given by --agenda. */
 export async function captureExploreTowns(scene) {
-  const { page, openApp, capture } = scene;
+  const { openApp, capture } = scene;
   for (const townName of ['Barcelona', 'Girona', 'Tremp']) {
     const { lat, lng } = findTown(townName);
     await openApp({ locationOptions: { coordinates: { lat, lng } } });
     await selectShortcut(scene, 'weekend');
-    await page.getByRole('progressbar').first().waitFor({ state: 'detached' });
+    await waitForResults(scene);
     await capture(`explore-${townName.toLowerCase()}`);
   }
 }
