@@ -4,7 +4,8 @@ import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
 
 import { TIME_ZONE } from './constants.js';
 
-export const DAY_MS = 24 * 60 * 60 * 1000;
+const HOUR_MS = 60 * 60 * 1000;
+export const DAY_MS = 24 * HOUR_MS;
 const SATURDAY = 6;
 const SUNDAY = 7;
 
@@ -26,8 +27,15 @@ export function toMadridWallClock(instant) {
   return { day: `${year}-${month}-${day}`, time: `${hour}:${minute}` };
 }
 
-/** Returns the Date at which a clock in Madrid shows the day and time. */
+/**
+ * Returns the Date at which a clock in Madrid shows the day and time. A time that daylight saving
+ * skips moves forward one hour, and one that it repeats is the first of the two.
+ */
 export function toMadridInstant(day, time = '00:00') {
+  // Only the hour from 02:00 is skipped or repeated. fromZonedTime moves a skipped time back, and
+  // resolves a repeated one differently in each device zone.
+  const [hour, minute] = time.split(':');
+  if (hour === '02') return new Date(toMadridInstant(day, `01:${minute}`).getTime() + HOUR_MS);
   return fromZonedTime(`${day}T${time}:00`, TIME_ZONE);
 }
 

@@ -54,10 +54,18 @@ describe.each(['Europe/Madrid', 'Europe/London', 'America/New_York'])(
       ['2027-03-28', '03:00', '2027-03-28T01:00:00.000Z'],
       ['2027-04-03', '11:00', '2027-04-03T09:00:00.000Z'],
       ['2027-10-31', '01:30', '2027-10-30T23:30:00.000Z'],
+      ['2027-10-31', '02:30', '2027-10-31T00:30:00.000Z'],
       ['2027-10-31', '03:00', '2027-10-31T02:00:00.000Z'],
     ])('%s %s in Madrid converts to and from %s', (day, time, instant) => {
       expect(toMadridInstant(day, time).toISOString()).toBe(instant);
       expect(toMadridWallClock(instant)).toEqual({ day, time });
+    });
+
+    test.each([
+      ['02:00', '03:00'],
+      ['02:30', '03:30'],
+    ])('the skipped time %s on 2027-03-28 becomes %s', (time, expectedTime) => {
+      expect(toMadridWallClock(toMadridInstant('2027-03-28', time)).time).toBe(expectedTime);
     });
   },
 );
