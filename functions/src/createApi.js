@@ -6,6 +6,7 @@ import { createActivityRoutes } from './activities/routes.js';
 import { createFavouriteRoutes } from './favourites/routes.js';
 import { createGeocodeRoutes } from './geocode/routes.js';
 import { createJsonHandler } from './http/createJsonHandler.js';
+import { disableCaching } from './http/disableCaching.js';
 import { handleError, handleUnknownRoute } from './http/errorHandlers.js';
 import { createModerationRoutes } from './moderation/routes.js';
 import { createOauthCallbackRouter, createOauthRoutes } from './oauth/routes.js';
@@ -49,7 +50,7 @@ export function createApi(dependencies) {
   const api = express();
   api.disable('x-powered-by');
   api.disable('etag');
-  api.use(cors(), compression());
+  api.use(cors(), compression(), disableCaching);
 
   for (const route of createJsonRoutes(context)) {
     api.post(`/${route.name}`, createJsonHandler(route, context.auth));

@@ -147,6 +147,15 @@ test('uploadPhoto returns 400 and names an id that is not a UUID', async () => {
   expect(body.error.fieldErrors).toHaveProperty('id');
 });
 
+test.each(['getUser', 'unknownRoute'])('%s forbids storing its response', async (routeName) => {
+  const { headers } = await fetch(`${backend.baseUrl}/${routeName}`, {
+    method: 'POST',
+    headers: { Authorization: `Bearer ${member.idToken}` },
+  });
+
+  expect(headers.get('cache-control')).toBe('no-store');
+});
+
 test('an unknown route returns 404 in the error format', async () => {
   const response = await backend.callRoute('constructor');
 
