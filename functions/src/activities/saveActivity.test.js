@@ -117,6 +117,15 @@ describe('updateActivity', () => {
     ]);
   });
 
+  test('replaces the isLocationApproximate that createActivity stored', async () => {
+    const activity = await createActivity({ isLocationApproximate: true });
+    expect(activity.isLocationApproximate).toBe(true);
+
+    await updateActivity(activity, { isLocationApproximate: false });
+
+    expect(await listActivities()).toMatchObject([{ isLocationApproximate: false }]);
+  });
+
   test('refuses a change that makes a published activity invalid', async () => {
     const activity = await createActivity({ shouldPublish: true });
 

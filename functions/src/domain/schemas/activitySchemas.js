@@ -44,6 +44,7 @@ export const activityFieldsSchema = z
     addressText: createTextSchema(LIMITS.addressLength, 'addressLength').default(''),
     lat: createNullableSchema(latitudeSchema),
     lng: createNullableSchema(longitudeSchema),
+    isLocationApproximate: z.boolean().default(false),
     town: createTextSchema(LIMITS.townLength, 'townLength').default(''),
     setting: createNullableSchema(z.enum(SETTINGS)),
     isFree: z.boolean().default(false),
