@@ -6,16 +6,12 @@ import Screen from '../common/components/Screen.js';
 import ScreenScrollView from '../common/components/ScreenScrollView.js';
 import useServices from '../common/hooks/useServices.js';
 import { spacing } from '../common/theme.js';
-import AboutSection from './components/AboutSection.js';
 import ConfirmDialog from './components/ConfirmDialog.js';
 import ConflictDialog from './components/ConflictDialog.js';
 import EditorFooter from './components/EditorFooter.js';
 import { FieldAnchorContext } from './components/FieldAnchor.js';
-import LanguagesSection from './components/LanguagesSection.js';
-import LinkSection from './components/LinkSection.js';
-import LocationSection from './components/LocationSection.js';
+import FieldSections from './components/FieldSections.js';
 import PhotoSection from './components/PhotoSection.js';
-import PriceSection from './components/PriceSection.js';
 import RemovalButtons from './components/RemovalButtons.js';
 import RestoredBanner from './components/RestoredBanner.js';
 import ScheduleSection from './components/ScheduleSection.js';
@@ -33,12 +29,14 @@ function getEditorMode({ activity, form }) {
 export default function ActivityFormScreen({ editor }) {
   const { t } = useTranslation();
   const { clock } = useServices();
-  const { scrollViewRef, contentRef, anchors, scrollToFirstError } = useErrorScroll();
+  const { scrollViewRef, contentRef, anchors, scrollToFirstError } = useErrorScroll(editor.form);
   const actions = useEditorActions(editor, scrollToFirstError);
   const photo = useEditorPhoto(editor);
   const [actionToConfirm, setActionToConfirm] = useState(null);
   const { activity } = editor;
   const mode = getEditorMode(editor);
+  // Text typed during a save would be dropped when the editor closes.
+  const isLocked = Boolean(actions.activeRequest);
 
   function handleConfirm() {
     setActionToConfirm(null);
@@ -57,19 +55,15 @@ export default function ActivityFormScreen({ editor }) {
       <ScreenScrollView ref={scrollViewRef} disableScrollOnKeyboardHide>
         <View
           ref={contentRef}
+          aria-hidden={isLocked}
           collapsable={false}
-          style={[styles.sections, actions.activeRequest && styles.locked]}
+          style={[styles.sections, isLocked && styles.locked]}
         >
           <FieldAnchorContext value={anchors}>
             <RestoredBanner editor={editor} onDiscard={() => setActionToConfirm('discard')} />
             {mode === 'duplicate' && <ScheduleSection editor={editor} />}
             <PhotoSection photo={photo} />
-            <AboutSection editor={editor} />
-            {mode !== 'duplicate' && <ScheduleSection editor={editor} />}
-            <LocationSection editor={editor} />
-            <PriceSection editor={editor} />
-            <LinkSection editor={editor} />
-            <LanguagesSection editor={editor} />
+            <FieldSections editor={editor} hasSchedule={mode !== 'duplicate'} />
             <RemovalButtons
               editor={editor}
               isDeleting={actions.activeRequest?.type === 'delete'}
@@ -101,6 +95,5 @@ export default function ActivityFormScreen({ editor }) {
 const styles = StyleSheet.create({
   status: { marginRight: spacing.sm },
   sections: { gap: spacing.xxl },
-  // What the user typed during a save would not be in it.
   locked: { pointerEvents: 'none', opacity: 0.6 },
 });

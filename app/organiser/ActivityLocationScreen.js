@@ -11,11 +11,11 @@ export default function ActivityLocationScreen({ editor }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const profile = useAccount().data?.organiserProfile;
-  const { lat, lng, addressText } = editor.form.getValues();
+  const { lat, lng, isLocationApproximate, addressText } = editor.form.getValues();
   const organiserTown = profile ? findTown(profile.town) : null;
 
   function handleConfirm(location) {
-    editor.setValues(toLocationValues(location, addressText));
+    editor.setValues(toLocationValues(location, editor.form.getValues()));
     navigation.popTo('ActivityForm');
   }
 
@@ -24,6 +24,7 @@ export default function ActivityLocationScreen({ editor }) {
       <LocationPicker
         initialCoordinates={lat === null ? organiserTown : { lat, lng }}
         initialSearchText={addressText}
+        isInitiallyApproximate={lat === null || isLocationApproximate}
         searchLabel={t('organiser.location.search')}
         onConfirm={handleConfirm}
       />

@@ -1,13 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import useAccount from '../account/hooks/useAccount.js';
 import ErrorState from '../common/components/ErrorState.js';
 import Screen from '../common/components/Screen.js';
-import Skeleton from '../common/components/Skeleton.js';
-import SkeletonBlock from '../common/components/SkeletonBlock.js';
-import { CONTROL_HEIGHT, spacing } from '../common/theme.js';
+import FormSkeleton from './components/FormSkeleton.js';
 import OrganiserProfileForm from './components/OrganiserProfileForm.js';
 
 export default function OrganiserProfileScreen() {
@@ -21,13 +18,7 @@ export default function OrganiserProfileScreen() {
     if (account)
       return <OrganiserProfileForm key={account.id} profile={account.organiserProfile} />;
     if (error) return <ErrorState error={error} onRetry={refetch} />;
-    return (
-      <Skeleton style={styles.skeleton}>
-        <SkeletonBlock height={CONTROL_HEIGHT} />
-        <SkeletonBlock height={CONTROL_HEIGHT} />
-        <SkeletonBlock height={CONTROL_HEIGHT} />
-      </Skeleton>
-    );
+    return <FormSkeleton />;
   }
 
   const isNew = account?.organiserProfile === null;
@@ -37,7 +28,3 @@ export default function OrganiserProfileScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  skeleton: { gap: spacing.xxl, padding: spacing.lg },
-});

@@ -22,4 +22,9 @@ export const browserFileSystem = {
     localStorage.setItem(getStorageKey(documentPath), await readAsDataUrl(await fetchBlob(uri)));
   },
   deleteDocument: async (documentPath) => localStorage.removeItem(getStorageKey(documentPath)),
+  deleteCacheFile: async (uri) => URL.revokeObjectURL(uri),
+  async deleteAllFiles() {
+    const keys = Object.keys(localStorage).filter((key) => key.startsWith(getStorageKey('')));
+    keys.forEach((key) => localStorage.removeItem(key));
+  },
 };

@@ -1,6 +1,6 @@
 /**
  * Returns a fake expo-image-picker. Its `state` decides what the user does: whether permissions are
- * granted, which `{ uri, mimeType }` is picked (null cancels), and which one Android has pending.
+ * granted, which image is picked (null cancels), and which one Android has pending.
  */
 export function createFakeImagePicker() {
   const state = { isGranted: true, image: null, pendingImage: null };

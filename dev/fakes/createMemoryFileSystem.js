@@ -7,9 +7,10 @@ export function createMemoryFileSystem() {
   const bytesByPath = new Map();
   const createContainerUri = () => `file:///${randomUUID()}/`;
   let containerUri = createContainerUri();
+  const toPath = (uri) => uri.replace(containerUri, '');
 
   async function readBytes(uri) {
-    const bytes = bytesByPath.get(uri.replace(containerUri, ''));
+    const bytes = bytesByPath.get(toPath(uri));
     if (!bytes) throw new Error(`File ${uri} does not exist`);
     return bytes;
   }
@@ -24,8 +25,14 @@ export function createMemoryFileSystem() {
     async deleteDocument(documentPath) {
       bytesByPath.delete(DOCUMENTS + documentPath);
     },
+    async deleteCacheFile(uri) {
+      bytesByPath.delete(toPath(uri));
+    },
+    async deleteAllFiles() {
+      bytesByPath.clear();
+    },
 
-    listDocuments: () => [...bytesByPath.keys()].filter((path) => path.startsWith(DOCUMENTS)),
+    listFiles: () => [...bytesByPath.keys()],
     /** Returns the URI of a new file in the cache. */
     writeCacheFile(bytes) {
       const path = `Caches/${randomUUID()}`;

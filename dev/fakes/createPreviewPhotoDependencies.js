@@ -1,5 +1,6 @@
 import { createImageConverter } from '@cercavila/app/organiser/services/createImageConverter.js';
 import { createPhotoStore } from '@cercavila/app/organiser/services/createPhotoStore.js';
+import { Image } from 'expo-image';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
@@ -12,6 +13,7 @@ export function createPreviewPhotoDependencies() {
     imagePicker: { ...ImagePicker },
     imageConverter: createImageConverter({
       manipulator: ImageManipulator,
+      loadImage: Image.loadAsync,
       isJpegBackgroundBlack: true,
     }),
     fileSystem: browserFileSystem,

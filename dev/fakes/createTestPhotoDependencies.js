@@ -3,7 +3,7 @@ import { createPhotoStore } from '@cercavila/app/organiser/services/createPhotoS
 
 import { createFakeImagePicker } from './createFakeImagePicker.js';
 import { createMemoryFileSystem } from './createMemoryFileSystem.js';
-import { createNodeImageManipulator } from './createNodeImageManipulator.js';
+import { createNodeImageModules } from './createNodeImageModules.js';
 
 /** Returns the app's own converter and PhotoStore, on fakes of the native modules. */
 export function createTestPhotoDependencies() {
@@ -11,7 +11,7 @@ export function createTestPhotoDependencies() {
   return {
     imagePicker: createFakeImagePicker(),
     imageConverter: createImageConverter({
-      manipulator: createNodeImageManipulator(fileSystem),
+      ...createNodeImageModules(fileSystem),
       isJpegBackgroundBlack: true,
     }),
     fileSystem,

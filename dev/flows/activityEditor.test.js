@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { ScrollView, View } from 'react-native';
 
+import { expectText } from '../testing/expectText.js';
 import {
   editActivity,
   fillRequiredFields,
@@ -15,8 +16,15 @@ import { fillField, pressButton, pressControl } from '../testing/userActions.js'
 
 const DRAFT = { status: 'draft', firstPublishedAt: null };
 
-const { backend, phone, organiser, storeActivity, launchEditor, listActivities } =
-  setUpOrganiserFlow();
+const {
+  backend,
+  phone,
+  organiser,
+  storeActivity,
+  launchEditor,
+  launchMyActivities,
+  listActivities,
+} = setUpOrganiserFlow();
 
 test('a new activity is published in Madrid time from a phone in London', async () => {
   setTimeZone('Europe/London');
@@ -37,6 +45,7 @@ test('a new activity is published in Madrid time from a phone in London', async 
       startAt: '2027-04-03T09:00:00.000Z',
       endAt: '2027-04-03T11:00:00.000Z',
       addressText: 'Plaça de la Fira',
+      isLocationApproximate: true,
       town: 'la Coromina',
       setting: 'outdoor',
       priceEur: 8.5,
@@ -65,7 +74,7 @@ test('Publish shows every error and saves nothing, and a draft needs only a titl
   expect(await findOwnActivity('Caramelles', 'Draft')).toBeOnTheScreen();
 });
 
-test('an end before the start is refused until it is corrected', async () => {
+test('an end before the start is rejected until it is corrected', async () => {
   await launchEditor(await storeActivity({ ...DRAFT, endAt: '2027-01-14T12:00:00Z' }));
   await pickDateTime('End', { time: '08:00' });
 
@@ -78,8 +87,10 @@ test('an end before the start is refused until it is corrected', async () => {
 });
 
 test('retrying a Publish whose response was lost gives one activity, with the latest text', async () => {
-  await launchEditor();
-  await fillRequiredFields({ title: 'Caramelles', now: backend.clock.now() });
+  const original = await storeActivity();
+  await launchMyActivities();
+  await pressButton(`Duplicate ${original.title}`);
+  await pressButton(/^Repeat on/);
   const restoreResponses = phone.network.dropResponses('createActivity');
   await pressButton('Publish');
   await screen.findByText(/^No connection/);
@@ -88,9 +99,8 @@ test('retrying a Publish whose response was lost gives one activity, with the la
 
   await submitActivity('Retry');
 
-  expect(await listActivities()).toMatchObject([
-    { status: 'published', description: 'Amb esmorzar.' },
-  ]);
+  const copies = (await listActivities()).filter(({ id }) => id !== original.id);
+  expect(copies).toMatchObject([{ status: 'published', description: 'Amb esmorzar.' }]);
 });
 
 test('a festival that began yesterday is edited, unpublished and published again', async () => {
@@ -164,6 +174,15 @@ test('a translation that is too long is kept, and blocks saving until it is shor
   await pressButton('Done');
 
   expect(screen.queryByText('A translation is too long.')).not.toBeOnTheScreen();
+});
+
+test('a translation into the new original language gets a warning', async () => {
+  const translations = { es: { title: 'Concierto', description: '' } };
+  await launchEditor(await storeActivity({ translations }));
+
+  await pressControl('radio', 'Español');
+
+  await expectText(/^You also wrote a translation into this language/);
 });
 
 describe('after another phone changed the activity', () => {

@@ -2,7 +2,6 @@ import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { queryCard } from '../testing/activityActions.js';
 import {
-  attachPhoto,
   editActivity,
   findOwnActivity,
   submitActivity,
@@ -117,9 +116,10 @@ test('a long list renders a window of one page, and loads the next at its end', 
 test('a duplicate asks for its dates, and keeps its photo when the original is deleted', async () => {
   const translations = { en: { title: 'Concert', description: '' } };
   const original = await flow.storeActivity({ endAt: '2027-01-14T12:30:00Z', translations });
-  await flow.launchEditor(original);
-  await attachPhoto(phone, 'jpeg');
-  await submitActivity('Save changes');
+  const { createPhoto } = await importInNode('@cercavila/functions/testing/photoFactories.js');
+  const { id: photoId } = await createPhoto(backend, organiser);
+  await backend.callRoute('updateActivity', { ...original, photoId }, organiser);
+  await flow.launchMyActivities();
 
   await pressButton(`Duplicate ${original.title}`);
   await waitUntilPhotoSettles();

@@ -5,7 +5,7 @@ import { createPhotoStore } from '@cercavila/app/organiser/services/createPhotoS
 import { createStore } from 'zustand';
 
 import { createFakePhotoStore } from '../fakes/createFakePhotoStore.js';
-import { createNodeImageManipulator } from '../fakes/createNodeImageManipulator.js';
+import { createNodeImageModules } from '../fakes/createNodeImageModules.js';
 import { createTestPhotoDependencies } from '../fakes/createTestPhotoDependencies.js';
 import { createPickedImage, inspectPhoto } from '../testing/photoHelpers.js';
 
@@ -47,12 +47,27 @@ test.each([
 });
 
 test('a PNG is converted to JPEG where the encoder has a white background', async () => {
-  const manipulator = createNodeImageManipulator(fileSystem);
-  const converter = createImageConverter({ manipulator, isJpegBackgroundBlack: false });
+  const imageModules = createNodeImageModules(fileSystem);
+  const converter = createImageConverter({ ...imageModules, isJpegBackgroundBlack: false });
 
   const output = await converter.convert(await createPickedImage(fileSystem, 'transparentPng'));
 
   expect(output.format).toBe('jpeg');
+});
+
+test('an image of over 16 megapixels is subsampled before the manipulator gets it', async () => {
+  const imageModules = createNodeImageModules(fileSystem);
+  const manipulate = jest.spyOn(imageModules.manipulator, 'manipulate');
+  const image = await createPickedImage(fileSystem, 'largePanorama');
+
+  const output = await createImageConverter(imageModules).convert({
+    ...image,
+    width: 12_000,
+    height: 1500,
+  });
+
+  expect(manipulate.mock.calls.map(([source]) => source.width)).toEqual([1600]);
+  expect(output).toMatchObject({ width: 1600, height: 200 });
 });
 
 async function downloadByteCount(url) {

@@ -29,6 +29,10 @@ const SAMPLE_IMAGES = {
   jpeg: ['image/jpeg', () => createImage().jpeg().toBuffer()],
   sidewaysJpeg: ['image/jpeg', createSidewaysJpeg],
   panorama: ['image/jpeg', () => createImage({ width: 2500, height: 400 }).jpeg().toBuffer()],
+  largePanorama: [
+    'image/jpeg',
+    () => createImage({ width: 12_000, height: 1500 }).jpeg().toBuffer(),
+  ],
   heic: ['image/heic', () => readFile(HEIC_URL)],
   webp: ['image/webp', () => createImage({ width: 900, height: 1800 }).webp().toBuffer()],
   animatedGif: ['image/gif', createAnimatedGif],

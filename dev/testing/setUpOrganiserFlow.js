@@ -10,9 +10,13 @@ export function setUpOrganiserFlow() {
     Object.assign(organiser, await backend.createOrganiser());
   });
 
-  /** Stores an activity of the organiser, published unless `overrides` has another status. */
+  /** Stores an activity of the organiser, by default published and beyond Explore's radius. */
   function storeActivity(overrides) {
-    return backend.createPublishedActivity({ organiserId: organiser.id, ...overrides });
+    return backend.createPublishedActivity({
+      organiserId: organiser.id,
+      distanceKm: 40,
+      ...overrides,
+    });
   }
 
   async function launchMyActivities() {

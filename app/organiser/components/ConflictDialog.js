@@ -14,6 +14,7 @@ import { getChangedFields, toFormValues } from '../utils/formValues.js';
 const LABEL_NAMES = {
   lat: 'location',
   lng: 'location',
+  isLocationApproximate: 'location',
   isFree: 'priceEur',
   sourceSchedule: 'startAt',
 };

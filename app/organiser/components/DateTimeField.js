@@ -6,6 +6,7 @@ import { Keyboard } from 'react-native';
 import useFormatContext from '../../activity/hooks/useFormatContext.js';
 import Field from '../../common/components/Field.js';
 import useServices from '../../common/hooks/useServices.js';
+import { applyPickedDate } from '../utils/schedule.js';
 import ButtonRow from './ButtonRow.js';
 import FieldAnchor from './FieldAnchor.js';
 import SelectButton from './SelectButton.js';
@@ -25,6 +26,7 @@ export default function DateTimeField({ control, name, defaultInstant, onChange 
   const { DateTimePicker } = useServices();
   const { field, fieldState } = useController({ control, name });
   const [pickerMode, setPickerMode] = useState(null);
+  const initialInstant = field.value ?? defaultInstant;
   const textByMode = formatByMode(field.value, context);
 
   function openPicker(mode) {
@@ -34,7 +36,7 @@ export default function DateTimeField({ control, name, defaultInstant, onChange 
 
   function handleConfirm(date) {
     setPickerMode(null);
-    onChange(date.toISOString());
+    onChange(applyPickedDate(initialInstant, pickerMode, date));
   }
 
   return (
@@ -58,7 +60,7 @@ export default function DateTimeField({ control, name, defaultInstant, onChange 
         <DateTimePicker
           mode={pickerMode}
           title={t(`organiser.schedule.${name}.${pickerMode}`)}
-          initialDate={new Date(field.value ?? defaultInstant)}
+          initialDate={new Date(initialInstant)}
           onConfirm={handleConfirm}
           onDismiss={() => setPickerMode(null)}
         />

@@ -8,7 +8,8 @@ export const FieldAnchorContext = createContext(null);
 export default function FieldAnchor({ name, children }) {
   const anchors = useContext(FieldAnchorContext);
   function registerView(view) {
-    anchors.set(name, view);
+    if (view) anchors.set(name, view);
+    else anchors.delete(name);
   }
   return (
     <View ref={registerView} collapsable={false}>

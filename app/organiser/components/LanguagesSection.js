@@ -33,6 +33,9 @@ export default function LanguagesSection({ editor }) {
         label={t('organiser.fields.originalLanguage')}
         options={LANGUAGES.map((value) => ({ value, label: getLanguageName(value) }))}
       />
+      {hasTranslationText(translations[originalLanguage]) && (
+        <Banner tone="warning" message={t('organiser.translations.sameAsOriginal')} />
+      )}
       <FieldAnchor name="translations">
         <ListGroup>
           <ListRow

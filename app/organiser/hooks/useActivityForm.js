@@ -24,10 +24,14 @@ export default function useActivityForm(defaultValues, activity) {
 
   const form = useForm({ defaultValues, resolver: resolveValues, shouldFocusError: false });
 
-  /** Calls `onValid(fields)` with the fields of a request, or `onInvalid(errors)`. */
-  function submit({ shouldPublish, onValid, onInvalid }) {
+  /** Resolves to the fields of a request, or to null once the form has its errors. */
+  async function validateFields({ shouldPublish }) {
     lastSubmitRef.current = { shouldPublish };
-    return form.handleSubmit(onValid, onInvalid)();
+    let validFields = null;
+    await form.handleSubmit((fields) => {
+      validFields = fields;
+    })();
+    return validFields;
   }
 
   /** Updates every error, because a rule can span several fields. */
@@ -35,5 +39,5 @@ export default function useActivityForm(defaultValues, activity) {
     if (lastSubmitRef.current) form.trigger();
   }
 
-  return { form, submit, revalidate };
+  return { form, validateFields, revalidate };
 }

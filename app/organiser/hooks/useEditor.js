@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -41,7 +41,7 @@ export default function useEditor(routeParams, userId) {
     () => (baseActivity ? toFormValues(baseActivity, language) : initialState.newValues),
     [baseActivity, initialState, language],
   );
-  const { form, submit, revalidate } = useActivityForm(
+  const { form, validateFields, revalidate } = useActivityForm(
     initialState.entry?.values ?? baseValues,
     activity,
   );
@@ -83,8 +83,12 @@ export default function useEditor(routeParams, userId) {
     if (isClosedRef.current) return;
     isClosedRef.current = true;
     unsavedWork.removeEntry(id);
-    if (savedActivity && !activity) popToMyActivities(navigation, { createdActivityId: id });
-    else navigation.goBack();
+    if (savedActivity && !activity && navigation.isFocused()) {
+      popToMyActivities(navigation, { createdActivityId: id });
+    } else {
+      // Without `target`, this would pop a screen that a link opened over the editor.
+      navigation.dispatch({ ...StackActions.pop(), target: navigation.getState().key });
+    }
   }
 
   return {
@@ -95,10 +99,11 @@ export default function useEditor(routeParams, userId) {
     baseActivity,
     isRestored: Boolean(initialState.entry),
     form,
-    submit,
+    validateFields,
     setValues,
     setActivity: (storedActivity) => setVersions(advanceVersions(baseActivity, storedActivity)),
     resetToActivity,
     close,
+    isClosed: () => isClosedRef.current,
   };
 }

@@ -1,19 +1,19 @@
 import { Keyboard } from 'react-native';
 
 import { ConflictError } from '../services/saveActivity.js';
-import { formValuesSchema } from '../utils/formValues.js';
 import useActivityMutation from './useActivityMutation.js';
 
-/** Returns the editor's actions and their state. `onInvalid` receives the errors by field name. */
+/** Returns the editor's actions and their state. `onInvalid` is called when fields have errors. */
 export default function useEditorActions(editor, onInvalid) {
   const { form } = editor;
   const mutation = useActivityMutation(editor);
   const { error, variables: lastRequest } = mutation;
   const conflictingActivity = error instanceof ConflictError ? error.storedActivity : null;
 
-  function showFieldErrors({ fieldErrors = {} }) {
+  function showFieldErrors({ fieldErrors }) {
+    if (!fieldErrors) return;
     Object.entries(fieldErrors).forEach(([name, message]) => form.setError(name, { message }));
-    onInvalid(fieldErrors);
+    onInvalid();
   }
 
   function sendRequest(request) {
@@ -23,18 +23,18 @@ export default function useEditorActions(editor, onInvalid) {
     });
   }
 
-  function saveForm({ shouldPublish }) {
+  async function saveForm({ shouldPublish }) {
     Keyboard.dismiss();
-    function sendFields(fields) {
-      const expectedUpdatedAt = editor.baseActivity?.updatedAt;
-      sendRequest({
-        type: 'save',
-        values: formValuesSchema.parse(form.getValues()),
-        body: { ...fields, id: editor.id, shouldPublish, expectedUpdatedAt },
-      });
-    }
     mutation.reset();
-    editor.submit({ shouldPublish, onValid: sendFields, onInvalid });
+    const fields = await editor.validateFields({ shouldPublish });
+    if (!fields) return onInvalid();
+
+    const expectedUpdatedAt = editor.baseActivity?.updatedAt;
+    sendRequest({
+      type: 'save',
+      photo: form.getValues('photo'),
+      body: { ...fields, id: editor.id, shouldPublish, expectedUpdatedAt },
+    });
   }
 
   function overwriteStoredVersion() {

@@ -9,6 +9,7 @@ import { isTransientError } from '../../common/services/createApiClient.js';
 import { createLocalPhoto } from '../services/createLocalPhoto.js';
 import { getPhotoUploadQuery, isNewPhoto } from '../services/photoUpload.js';
 import { getPendingImage, PermissionError, pickImage } from '../services/pickImage.js';
+import { getEditorMutationKey } from '../utils/getEditorMutationKey.js';
 
 /** If this call does not arrive, the server deletes the unattached upload after 7 days. */
 function removeUpload(photoStore, photoId) {
@@ -29,7 +30,7 @@ function getPhotoUri(fileSystem, photo, uploadedPhoto) {
 }
 
 /** Picks, converts and uploads the editor's photo. `step` is `converting`, `uploading` or null. */
-export default function useEditorPhoto({ id, userId, routeParams, form, setValues }) {
+export default function useEditorPhoto({ id, userId, routeParams, form, setValues, isClosed }) {
   const services = useServices();
   const { fileSystem, imagePicker, photoStore, unsavedWork } = services;
   const photo = useWatch({ control: form.control, name: 'photo' });
@@ -39,17 +40,27 @@ export default function useEditorPhoto({ id, userId, routeParams, form, setValue
     enabled: isSignedIn && isNewPhoto(photo),
   });
 
+  // A submitted photo may be attached, and removing it would take it off the stored activity.
+  function isUnattachedUpload(formPhoto) {
+    const submittedIds = unsavedWork.getSubmissions(id).map(({ photoId }) => photoId);
+    return isNewPhoto(formPhoto) && !submittedIds.includes(formPhoto.id);
+  }
+
   function replacePhoto(nextPhoto) {
     const previousPhoto = form.getValues('photo');
-    if (isSignedIn && isNewPhoto(previousPhoto)) removeUpload(photoStore, previousPhoto.id);
+    if (isSignedIn && isUnattachedUpload(previousPhoto)) removeUpload(photoStore, previousPhoto.id);
     setValues({ photo: nextPhoto });
   }
 
   // The picker counts as converting: it resolves only once it has downloaded a cloud photo.
   const conversion = useMutation({
+    mutationKey: getEditorMutationKey(id),
     async mutationFn(getImage) {
       const image = await getImage().finally(() => unsavedWork.setPickerSession(null));
-      if (image) replacePhoto(await createLocalPhoto(services, image));
+      if (!image) return;
+      const localPhoto = await createLocalPhoto(services, image);
+      if (isClosed()) await fileSystem.deleteDocument(localPhoto.documentPath);
+      else replacePhoto(localPhoto);
     },
     onError: logUnexpectedError,
   });

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useReducer, useRef, useState } from 'react';
 
 import { spacing } from '../../common/theme.js';
 
@@ -10,22 +10,26 @@ function measureTop(view, ancestor) {
 }
 
 /**
- * Scrolls a form to its topmost invalid field. scrollViewRef and contentRef go to the scroll view
+ * Scrolls `form` to its topmost invalid field. scrollViewRef and contentRef go to the scroll view
  * and its only child, and `anchors` to the FieldAnchorContext around the fields.
  */
-export default function useErrorScroll() {
+export default function useErrorScroll(form) {
   const scrollViewRef = useRef(null);
   const contentRef = useRef(null);
   const [anchors] = useState(() => new Map());
+  const [requestCount, scrollToFirstError] = useReducer((count) => count + 1, 0);
 
-  // Returns no promise: react-hook-form would wait for it before showing the errors.
-  function scrollToFirstError(errorsByName) {
-    const views = Object.keys(errorsByName).flatMap((name) => anchors.get(name) ?? []);
-    if (views.length === 0) return;
-    Promise.all(views.map((view) => measureTop(view, contentRef.current))).then((tops) => {
+  // An effect, because the fields move when an error above them appears or disappears.
+  useEffect(() => {
+    const invalidNames = [...anchors.keys()].filter((name) => form.getFieldState(name).invalid);
+    if (invalidNames.length === 0) return;
+    const measurements = invalidNames.map((name) =>
+      measureTop(anchors.get(name), contentRef.current),
+    );
+    Promise.all(measurements).then((tops) => {
       scrollViewRef.current?.scrollTo({ y: Math.max(0, Math.min(...tops) - TOP_CLEARANCE) });
     });
-  }
+  }, [anchors, form, requestCount]);
 
   return { scrollViewRef, contentRef, anchors, scrollToFirstError };
 }

@@ -1,19 +1,21 @@
+import { activityFieldsSchema } from '@cercavila/functions/domain';
 import { z } from 'zod';
 
+import { createStoredListSchema } from '../../activity/utils/createStoredListSchema.js';
 import { createPersistedStore } from '../../common/services/createPersistedStore.js';
-import { areValuesEqual, formValuesSchema } from '../utils/formValues.js';
+import { advanceVersions, hasSameContent } from '../utils/editorVersions.js';
+import { formValuesSchema } from '../utils/formValues.js';
+
+const MAX_SUBMISSION_COUNT = 5;
 
 const entrySchema = z.object({
   id: z.uuid(),
   userId: z.string(),
   values: formValuesSchema,
   baseActivity: z.looseObject({ updatedAt: z.iso.datetime() }).nullable(),
+  // The latest saves. The server may have committed one whose response never arrived.
+  submissions: z.array(activityFieldsSchema).catch([]),
 });
-
-// An unreadable entry does not take the others with it.
-const entriesSchema = z
-  .array(entrySchema.nullable().catch(null))
-  .transform((entries) => entries.filter(Boolean));
 
 function getDocumentPaths(entries) {
   return entries.map(({ values }) => values.photo?.documentPath).filter(Boolean);
@@ -30,7 +32,7 @@ export function createUnsavedWork({ storage, fileSystem, session }) {
     name: 'unsavedWork',
     version: 1,
     fieldSchemas: {
-      entries: entriesSchema,
+      entries: createStoredListSchema(entrySchema),
       pickerSession: z
         .object({ userId: z.string(), routeParams: z.looseObject({ id: z.uuid() }) })
         .nullable(),
@@ -41,6 +43,7 @@ export function createUnsavedWork({ storage, fileSystem, session }) {
   const getEntries = () => store.getState().entries;
   const getOtherEntries = (id) => getEntries().filter((entry) => entry.id !== id);
   const findEntry = (id) => getEntries().find((entry) => entry.id === id);
+  const getSubmissions = (id) => findEntry(id)?.submissions ?? [];
   const setPickerSession = (pickerSession) => store.setState({ pickerSession });
 
   function setEntries(entries) {
@@ -58,25 +61,43 @@ export function createUnsavedWork({ storage, fileSystem, session }) {
     if (findEntry(id)) setEntries(getOtherEntries(id));
   }
 
-  /** Keeps an entry that was edited again while savedValues were on their way to the server. */
-  function removeSavedEntry(id, savedValues) {
-    const entry = findEntry(id);
-    if (entry && areValuesEqual(entry.values, savedValues)) removeEntry(id);
+  function putEntry(entry) {
+    setEntries([{ submissions: getSubmissions(entry.id), ...entry }, ...getOtherEntries(entry.id)]);
+  }
+
+  function recordSubmission(body) {
+    const entry = findEntry(body.id);
+    if (!entry) return;
+    const otherSubmissions = entry.submissions.filter((fields) => !hasSameContent(fields, body));
+    putEntry({ ...entry, submissions: [...otherSubmissions, body].slice(-MAX_SUBMISSION_COUNT) });
+  }
+
+  /** Moves the activity's entry onto the version that resulted from a change of its status. */
+  function rebaseEntry(activity) {
+    const entry = findEntry(activity.id);
+    if (!entry) return;
+    const { baseActivity } = advanceVersions(entry.baseActivity, activity);
+    putEntry({ ...entry, baseActivity });
   }
 
   const dispose = session.onUserDataClear(async () => {
     await store.hydration;
-    setEntries([]);
-    setPickerSession(null);
+    store.setState({ entries: [], pickerSession: null });
+    // Includes the files of an interrupted conversion, which no entry names.
+    await fileSystem
+      .deleteAllFiles()
+      .catch((error) => console.warn('Failed to delete the image files', error));
   });
 
   return {
     store,
     hasEntries: () => getEntries().length > 0,
     findEntry,
-    putEntry: (entry) => setEntries([entry, ...getOtherEntries(entry.id)]),
+    putEntry,
+    rebaseEntry,
     removeEntry,
-    removeSavedEntry,
+    getSubmissions,
+    recordSubmission,
     setPickerSession,
     dispose,
   };

@@ -1,3 +1,4 @@
+import { Image } from 'expo-image';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { Platform } from 'react-native';
@@ -10,6 +11,7 @@ export const devicePhotoDependencies = {
   imagePicker: ImagePicker,
   imageConverter: createImageConverter({
     manipulator: ImageManipulator,
+    loadImage: Image.loadAsync,
     isJpegBackgroundBlack: Platform.OS === 'android',
   }),
   fileSystem: deviceFileSystem,

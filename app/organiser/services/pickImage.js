@@ -13,7 +13,7 @@ export class PermissionError extends Error {
 }
 
 /**
- * Resolves to the picked `{ uri, mimeType }`, or to null if the user cancels.
+ * Resolves to the picked `{ uri, mimeType, width, height }`, or to null if the user cancels.
  * @param {object} imagePicker The expo-image-picker module.
  * @param {'library' | 'camera'} source
  */

@@ -1,3 +1,4 @@
+import { hasSameContent } from '../utils/editorVersions.js';
 import { getPhotoUploadQuery, isNewPhoto } from './photoUpload.js';
 
 export class ConflictError extends Error {
@@ -8,19 +9,26 @@ export class ConflictError extends Error {
   }
 }
 
-async function writeActivity(apiClient, body) {
+/** Overwrites a newer version only if it is this phone's own save, whose response was lost. */
+async function resolveConflict(services, body) {
+  const { apiClient, unsavedWork } = services;
+  const { activity } = await apiClient.callAsMember('getActivity', { id: body.id });
+  const submissions = unsavedWork.getSubmissions(body.id);
+  const isOwnSave = submissions.some((fields) => hasSameContent(fields, activity));
+  if (!isOwnSave) throw new ConflictError(activity);
+  return writeActivity(services, { ...body, expectedUpdatedAt: activity.updatedAt });
+}
+
+async function writeActivity(services, body) {
   const isUpdate = Boolean(body.expectedUpdatedAt);
   try {
     const routeName = isUpdate ? 'updateActivity' : 'createActivity';
-    return (await apiClient.callAsMember(routeName, body)).activity;
+    return (await services.apiClient.callAsMember(routeName, body)).activity;
   } catch (error) {
-    if (error.code === 'activity_conflict') {
-      const { activity } = await apiClient.callAsMember('getActivity', { id: body.id });
-      throw new ConflictError(activity);
-    }
+    if (error.code === 'activity_conflict') return resolveConflict(services, body);
     if (!isUpdate || error.code !== 'activity_not_found') throw error;
     // Another phone deleted the activity. Creating it again keeps what the user typed.
-    return writeActivity(apiClient, { ...body, expectedUpdatedAt: null });
+    return writeActivity(services, { ...body, expectedUpdatedAt: null });
   }
 }
 
@@ -29,17 +37,18 @@ async function writeActivity(apiClient, body) {
  * updateActivity. Resolves to the activity; rejects with an ApiError or a ConflictError.
  */
 export async function saveActivity(services, { userId, photo, body }) {
-  const { apiClient, queryClient } = services;
-  if (!isNewPhoto(photo)) return writeActivity(apiClient, body);
+  const { queryClient, unsavedWork } = services;
+  unsavedWork.recordSubmission(body);
+  if (!isNewPhoto(photo)) return writeActivity(services, body);
 
   const uploadQuery = getPhotoUploadQuery(services, userId, photo);
   await queryClient.fetchQuery(uploadQuery);
   try {
-    return await writeActivity(apiClient, body);
+    return await writeActivity(services, body);
   } catch (error) {
     if (error.code !== 'photo_not_found') throw error;
     // The server deletes an upload that stays unattached for 7 days.
     await queryClient.fetchQuery({ ...uploadQuery, staleTime: 0 });
-    return writeActivity(apiClient, body);
+    return writeActivity(services, body);
   }
 }

@@ -1,9 +1,9 @@
-import { REGION_CENTRE, toMadridWallClock } from '@cercavila/functions/domain';
+import { findTown, REGION_CENTRE, toMadridWallClock } from '@cercavila/functions/domain';
 import fc from 'fast-check';
 
 import { advanceVersions } from './editorVersions.js';
 import { createEmptyValues, toDuplicateValues, toFormValues } from './formValues.js';
-import { getNextWeeklyStart, moveSchedule, proposeStart } from './schedule.js';
+import { applyPickedDate, getNextWeeklyStart, moveSchedule, proposeStart } from './schedule.js';
 import { toLocationValues } from './toLocationValues.js';
 import { validateForm } from './validateForm.js';
 
@@ -46,7 +46,7 @@ describe('validateForm', () => {
     ['sourceUrl', 'javascript:alert(1)', 'urlFormat'],
     ['startAt', '2027-01-13T08:59:00.000Z', 'startInPast'],
     ['endAt', '2027-01-16T16:59:00.000Z', 'endBeforeStart'],
-  ])('refuses %s %j with %s', (field, value, errorKey) => {
+  ])('rejects %s %j with %s', (field, value, errorKey) => {
     expect(validateChanges({ [field]: value })).toEqual({
       errorKeys: { [field]: errorKey },
       fields: null,
@@ -101,6 +101,21 @@ describe('schedule', () => {
     expect(moveSchedule(schedule, nextStartAt).endAt).toBe(toInstant(expectedEndAt));
   });
 
+  test('moveSchedule moves an end in the skipped hour forward', () => {
+    const schedule = { startAt: '2027-01-16T17:00:00.000Z', endAt: '2027-01-16T17:30:00.000Z' };
+    const { endAt } = moveSchedule(schedule, toInstant('2027-03-28T01:45+01:00'));
+    expect(endAt).toBe(toInstant('2027-03-28T03:15+02:00'));
+  });
+
+  test.each([
+    ['2027-01-16T11:00+01:00', 'date', '2027-04-03T12:00+02:00', '2027-04-03T11:00+02:00'],
+    ['2027-01-16T02:30+01:00', 'date', '2027-03-28T00:00+01:00', '2027-03-28T03:30+02:00'],
+    ['2027-10-31T18:00+01:00', 'time', '2027-10-31T02:30+01:00', '2027-10-31T02:30+02:00'],
+    ['2027-01-16T23:00+01:00', 'time', '2027-01-17T00:30:45+01:00', '2027-01-16T00:30+01:00'],
+  ])('applyPickedDate turns %s with the %s of %s into %s', (instant, mode, picked, expected) => {
+    expect(applyPickedDate(instant, mode, new Date(picked))).toBe(toInstant(expected));
+  });
+
   test.each([
     ['2027-01-13T16:59Z', '2027-01-13'],
     ['2027-01-13T17:00Z', '2027-01-14'],
@@ -145,5 +160,14 @@ test.each([
   ['neighbourhood', 'Typed', 'Typed'],
   ['municipality', '', ''],
 ])('a picked %s turns addressText %j into %j', (kind, addressText, expected) => {
-  expect(toLocationValues({ kind, label: 'Label' }, addressText).addressText).toBe(expected);
+  const values = toLocationValues({ kind, label: 'Label' }, { ...VALID_VALUES, addressText });
+  expect(values.addressText).toBe(expected);
+});
+
+test.each([
+  ['Cardona', 'la Coromina'],
+  ['Solsona', 'Solsona'],
+])('a pin moved from Cardona to %s turns the corrected town into %s', (town, expected) => {
+  const values = { ...VALID_VALUES, ...findTown('Cardona'), town: 'la Coromina' };
+  expect(toLocationValues({ kind: 'municipality', town }, values).town).toBe(expected);
 });

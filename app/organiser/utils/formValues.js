@@ -25,6 +25,7 @@ export const formValuesSchema = z.object({
   endAt: instantSchema,
   lat: withNullDefault(z.number()),
   lng: withNullDefault(z.number()),
+  isLocationApproximate: z.boolean().default(false),
   addressText: textSchema,
   town: textSchema,
   setting: withNullDefault(z.enum(SETTINGS)),

@@ -38,6 +38,16 @@ export function moveSchedule(schedule, startAt) {
   return { startAt, endAt: isOpenEnded ? null : proposeEnd(startAt, schedule) };
 }
 
+/**
+ * Returns `instant` with the day (mode `date`) or the time of pickedDate. A picker can return
+ * either occurrence of October's repeated hour; the result is the first, as in proposeEnd.
+ */
+export function applyPickedDate(instant, mode, pickedDate) {
+  const { day } = toMadridWallClock(mode === 'date' ? pickedDate : instant);
+  const { time } = toMadridWallClock(mode === 'time' ? pickedDate : instant);
+  return toMadridInstant(day, time).toISOString();
+}
+
 /** Returns the next 18:00, at which the picker of an empty start opens. */
 export function proposeStart(now) {
   const today = getMadridDay(now);

@@ -33,6 +33,18 @@ async function capturePhotoStates(scene) {
   await page.getByText(t('organiser.photo.steps.uploading')).waitFor({ state: 'detached' });
 }
 
+async function captureAbandonedSave(scene) {
+  const { page, capture, t } = scene;
+  const failCall = await holdNextCall(scene, 'createActivity');
+  await pressButton(scene, 'organiser.editor.saveDraft');
+  await pressButton(scene, 'common.back');
+  await pressRow(scene, t('organiser.unsaved.resumeNamed', { title: CONCERT.title }));
+  await capture('editor-reopened-saving');
+  await failCall();
+  await page.getByText(t('organiser.editor.failed.save')).waitFor();
+  await capture('editor-reopened-save-failed');
+}
+
 export async function captureNewActivity(scene) {
   const { page, capture, t, backend } = scene;
   await openMyActivities(scene, await backend.createOrganiser({ town: 'Tremp' }));
@@ -57,6 +69,7 @@ export async function captureNewActivity(scene) {
   await fillField(scene, 'organiser.fields.priceEur', '8,50');
   await scrollToSection(scene, 'schedule');
   await capture('editor-schedule');
+  await captureAbandonedSave(scene);
   await pressButton(scene, 'organiser.editor.publish');
   await page.getByText(t('organiser.editor.saved.published')).waitFor();
   await capture('my-activities-published');
@@ -75,6 +88,9 @@ export async function capturePublishedActivity(scene) {
   await pressButton(scene, 'common.done');
   await scrollToSection(scene, 'languages');
   await capture('editor-languages');
+  await page.getByRole('radio', { name: t('common.languages.es') }).click();
+  await capture('editor-translation-warning');
+  await page.getByRole('radio', { name: t('common.languages.ca') }).click();
   await pressButton(scene, 'organiser.delete.action');
   await capture('editor-delete');
   await pressButton(scene, 'common.cancel');
