@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import AppText from '../common/components/AppText.js';
+import Banner from '../common/components/Banner.js';
 import Button from '../common/components/Button.js';
 import DiscardChangesGuard from '../common/components/DiscardChangesGuard.js';
 import ErrorBanner from '../common/components/ErrorBanner.js';
@@ -39,7 +40,15 @@ export default function SuggestionScreen() {
           returnKeyType="send"
           onSubmitEditing={handleSend}
         />
-        <ErrorBanner error={error} onRetry={handleSend} />
+        {error?.code === 'suggestion_limit' ? (
+          <Banner
+            tone="warning"
+            title={t('suggestion.limitReached')}
+            message={t('errors.suggestion_limit')}
+          />
+        ) : (
+          <ErrorBanner error={error} onRetry={handleSend} />
+        )}
         <Button
           label={t('suggestion.send')}
           icon="paper-plane"

@@ -27,7 +27,7 @@ export default function ProviderButton({ providerName, isLoading, disabled, onPr
       onPress={onPress}
     >
       {isLoading ? <ActivityIndicator color={color} /> : logo}
-      <AppText variant="section" color={color} maxFontSizeMultiplier={1.3} style={styles.label}>
+      <AppText variant="section" color={color} maxFontSizeMultiplier={1.2} style={styles.label}>
         {label}
       </AppText>
     </Touchable>

@@ -17,6 +17,9 @@ export default function ProviderButtons({ pendingMethod, failure, onPress }) {
 
   return (
     <View style={styles.container}>
+      {PROVIDER_NAMES.includes(failure?.method) && (
+        <FailureBanner failure={failure} onRetry={() => onPress(failure.method)} />
+      )}
       {PROVIDER_NAMES.map((name) =>
         identityProviders[name].hasNativeButton && !pendingMethod ? (
           <NativeAppleButton key={name} onPress={() => onPress(name)} />
@@ -29,9 +32,6 @@ export default function ProviderButtons({ pendingMethod, failure, onPress }) {
             onPress={() => onPress(name)}
           />
         ),
-      )}
-      {PROVIDER_NAMES.includes(failure?.method) && (
-        <FailureBanner failure={failure} onRetry={() => onPress(failure.method)} />
       )}
       <View style={styles.divider}>
         <View style={styles.rule} />

@@ -56,10 +56,6 @@ export async function captureAuthFailures(scene) {
   await continueWith(scene, 'google', { outcome: 'refused' });
   await capture('auth-provider-refused');
 
-  await continueWith(scene, 'google', { email: user.email, email_verified: false });
-  await scrollToText(scene, 'auth.link.title', { provider: 'Google' });
-  await capture('auth-link');
-
   await backend.auth.updateUser(user.id, { disabled: true });
   await continueWith(scene, 'google', { email: user.email, email_verified: true });
   await scrollToText(scene, 'auth.errors.accountDisabled');
@@ -81,4 +77,10 @@ export async function captureAuthFailures(scene) {
   await pressButton(scene, 'auth.signIn.submit');
   await scrollToText(scene, 'errors.network');
   await capture('auth-offline');
+
+  await page.context().setOffline(false);
+  await backend.auth.updateUser(user.id, { disabled: false });
+  await continueWith(scene, 'google', { email: user.email, email_verified: false });
+  await scrollToText(scene, 'auth.link.title', { provider: 'Google' });
+  await capture('auth-link');
 }
