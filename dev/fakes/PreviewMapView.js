@@ -12,6 +12,8 @@ const MAP_STYLE = {
   position: 'absolute',
   inset: 0,
   zIndex: 0,
+  // A browser scrolls an ancestor with hidden overflow to reveal an element.
+  overflow: 'clip',
   touchAction: 'none',
   userSelect: 'none',
 };

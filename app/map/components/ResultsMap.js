@@ -1,5 +1,5 @@
 import { findNearestPlace } from '@cercavila/functions/domain';
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
@@ -34,7 +34,6 @@ export default function ResultsMap({
   onSearchArea,
 }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const isFocused = useIsFocused();
   const origin = { lat: searchFilters.originLat, lng: searchFilters.originLng };
   const searchedArea = { ...origin, radiusKm: searchFilters.radiusKm };
@@ -55,11 +54,6 @@ export default function ResultsMap({
     const area = getSearchArea(viewport);
     moveCamera(area);
     onSearchArea({ ...area, label: findNearestPlace(area).town });
-  }
-
-  // A sheet covers every screen, so it closes while another one has the focus and then reopens.
-  function handleSheetDismiss() {
-    if (navigation.isFocused()) setSelection(null);
   }
 
   const markers = [
@@ -93,12 +87,13 @@ export default function ResultsMap({
           </MapOverlay>
         </TileMap>
       </View>
+      {/* The sheet remounts when the screen regains the focus, to scroll to openedIndex. */}
       {selection && isFocused && (
         <ClusterSheet
           selection={selection}
           searchFilters={searchFilters}
           onOpenActivity={(openedIndex) => setSelection({ ...selection, openedIndex })}
-          onDismiss={handleSheetDismiss}
+          onDismiss={() => setSelection(null)}
         />
       )}
     </>

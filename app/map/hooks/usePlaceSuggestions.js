@@ -1,4 +1,4 @@
-import { searchPlaces } from '@cercavila/functions/domain';
+import { LIMITS, searchPlaces } from '@cercavila/functions/domain';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
@@ -11,7 +11,8 @@ const STALE_TIME_MS = 5 * 60 * 1000;
 export default function usePlaceSuggestions(typedText) {
   const { apiClient } = useServices();
   const isOnline = useIsOnline();
-  const searchText = typedText.trim();
+  // A saved address can be longer than `geocode` accepts.
+  const searchText = typedText.trim().slice(0, LIMITS.searchTextLength.max);
   const localResults = useMemo(() => searchPlaces(searchText), [searchText]);
   const { data, isError, isFetching } = useQuery({
     queryKey: ['geocode', searchText],

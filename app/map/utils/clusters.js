@@ -1,11 +1,11 @@
 import { findNearestPlace } from '@cercavila/functions/domain';
 import Supercluster from 'supercluster';
 
-import { ZOOM_TOLERANCE } from './camera.js';
 import { getCoordinatesAtOffset, TILE_POINTS } from './projection.js';
 import { getMaxZoom, MAX_ZOOM, MIN_ZOOM } from './tileSet.js';
 
-const CLUSTER_RADIUS_POINTS = 44;
+// Halfway between two zooms, this shrinks to about the width of a marker.
+const CLUSTER_RADIUS_POINTS = 50;
 // Two levels spread a cluster over about the width of a phone.
 const ZOOM_STEP = 2;
 // A short pan finds its markers already drawn.
@@ -71,8 +71,7 @@ export function createClusterIndex(items) {
   }
 
   return function getClusters(viewport) {
-    // Rounding up would draw the clusters closer than their radius.
-    const zoom = Math.floor(viewport.zoom + ZOOM_TOLERANCE);
+    const zoom = Math.round(viewport.zoom);
     return index
       .getClusters(getBoundingBox(viewport), zoom)
       .map((feature) => getCluster(feature, zoom));
