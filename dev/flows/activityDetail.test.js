@@ -75,10 +75,13 @@ describe('content', () => {
     expect(screen.queryByText(/\d:\d|All day|Outdoor|Indoor/)).not.toBeOnTheScreen();
   });
 
-  test('a past activity says so and cannot be added to the calendar', async () => {
-    await launchIntoDetail({ startAt: '2027-01-05T18:00+01:00' });
+  test.each([
+    ['2027-01-05T18:00+01:00', 'This activity has already taken place.'],
+    ['2027-01-13T09:55+01:00', 'This activity has already started.'],
+  ])('a start at %s shows "%s" and no calendar button', async (startAt, expectedText) => {
+    await launchIntoDetail({ startAt });
 
-    await expectText('This activity has already taken place.');
+    await expectText(expectedText);
     expect(queryButton('Add to calendar')).not.toBeOnTheScreen();
   });
 
@@ -92,6 +95,7 @@ describe('content', () => {
     await phone.openUrl(`cercavila://activities/${id}`);
 
     await expectText('Only you can see this activity. It isn’t published.');
+    await expectText('No price yet');
     expect(queryButton('Share')).not.toBeOnTheScreen();
   });
 
@@ -105,7 +109,7 @@ describe('content', () => {
 });
 
 describe('loading', () => {
-  test('a card opens before the response, which then says that the activity was removed', async () => {
+  test('a deleted activity opens before the response, then says so and leaves the list', async () => {
     const organiser = await backend.createOrganiser();
     const { id } = await backend.createPublishedActivity({
       title: 'Fira',
@@ -120,6 +124,8 @@ describe('loading', () => {
     releaseResponses();
 
     await expectText(REMOVED_TITLE);
+    await pressButton('Back');
+    await expectText(/^No activities match/);
   });
 
   test('a deep link that cannot be decoded opens Explore', async () => {

@@ -44,13 +44,15 @@ function expectTitlesOnServer(user, expectedTitles) {
   });
 }
 
-test('a visitor signs in from the tab and sees its empty state', async () => {
+test('a visitor signs in from the tab and its empty state leads to Explore', async () => {
   await openFavourites();
 
   await pressButton('Sign in');
   await signInWithEmail(await backend.createMember());
-
   await expectText('Tap the heart on any activity');
+  await pressButton('Explore activities');
+
+  await expectText('Free only');
 });
 
 test('the favourite button gives haptic feedback', async () => {

@@ -5,13 +5,15 @@ import useServices from '../../common/hooks/useServices.js';
 import useFavouriteEntry from '../../favourites/hooks/useFavouriteEntry.js';
 import { getActivityQueryKey } from '../utils/getActivityQueryKey.js';
 
-async function fetchActivity(apiClient, id) {
+async function fetchActivity({ apiClient, queryClient }, id) {
   // A deep link can carry any text as its id.
   if (!uuidSchema.safeParse(id).success) return null;
   try {
     return (await apiClient.callPublic('getActivity', { id })).activity;
   } catch (error) {
     if (error.code !== 'activity_not_found') throw error;
+    // Search results can still list the activity.
+    queryClient.invalidateQueries({ queryKey: ['search'] });
     return null;
   }
 }
@@ -21,13 +23,13 @@ async function fetchActivity(apiClient, id) {
  * the query has data, as after a deep link, a favourite is shown from its stored copy.
  */
 export default function useActivity(activityId) {
-  const { apiClient } = useServices();
+  const services = useServices();
   const storedActivity = useFavouriteEntry(activityId, (entry) =>
     entry?.isWithdrawn ? undefined : entry?.activity,
   );
   const { data, status, error, refetch } = useQuery({
     queryKey: getActivityQueryKey(activityId),
-    queryFn: () => fetchActivity(apiClient, activityId),
+    queryFn: () => fetchActivity(services, activityId),
   });
   return { activity: data === undefined ? storedActivity : data, status, error, refetch };
 }

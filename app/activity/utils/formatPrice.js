@@ -4,8 +4,9 @@ export function isPriceKnown({ isFree, priceEur }) {
   return isFree || priceEur !== null;
 }
 
-/** Returns "Free", "8.50 €" or, if the price is unknown, "Check the price". */
-export function formatPrice({ isFree, priceEur }, { language, t }) {
+/** Returns "Free", "8.50 €" or, without a price, "Check the price" (a draft: "No price yet"). */
+export function formatPrice({ isFree, priceEur, status }, { language, t }) {
   if (isFree) return t('common.free');
-  return priceEur === null ? t('activity.unknownPrice') : formatEuros(priceEur, language);
+  if (priceEur !== null) return formatEuros(priceEur, language);
+  return t(status === 'draft' ? 'activity.noPrice' : 'activity.unknownPrice');
 }

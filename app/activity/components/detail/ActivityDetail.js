@@ -44,7 +44,12 @@ export default function ActivityDetail({ activity, refreshError, onRetry }) {
         headerAction={shareButton}
       >
         <DetailHeading title={title} category={activity.category} setting={activity.setting} />
-        <DetailNotice displayStatus={displayStatus} refreshError={refreshError} onRetry={onRetry} />
+        <DetailNotice
+          activity={activity}
+          displayStatus={displayStatus}
+          refreshError={refreshError}
+          onRetry={onRetry}
+        />
         <DetailFacts activity={activity} />
         <DetailButtons
           onAddToCalendar={displayStatus === 'published' ? actions.addToCalendar : null}

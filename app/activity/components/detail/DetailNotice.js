@@ -1,16 +1,22 @@
+import { getMadridDay } from '@cercavila/functions/domain';
 import { useTranslation } from 'react-i18next';
 
 import Banner from '../../../common/components/Banner.js';
 import ErrorBanner from '../../../common/components/ErrorBanner.js';
 import useIsOnline from '../../../common/hooks/useIsOnline.js';
+import useToday from '../../../common/hooks/useToday.js';
 
 /** Says that the activity is past or not published, or that the shown copy may be out of date. */
-export default function DetailNotice({ displayStatus, refreshError, onRetry }) {
+export default function DetailNotice({ activity, displayStatus, refreshError, onRetry }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const today = useToday();
 
   if (displayStatus === 'past') {
-    return <Banner tone="neutral" icon="time" message={t('activity.detail.past')} />;
+    // Without endAt an activity is past once it starts, although it may still be on.
+    const mayBeOngoing = !activity.endAt && getMadridDay(activity.startAt) === today;
+    const message = t(mayBeOngoing ? 'activity.detail.started' : 'activity.detail.past');
+    return <Banner tone="neutral" icon="time" message={message} />;
   }
   if (displayStatus !== 'published') {
     return <Banner icon="eye-off" message={t('activity.detail.notPublished')} />;
