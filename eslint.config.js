@@ -82,6 +82,13 @@ export default defineConfig([
     rules: {
       ...hermesRules,
       'react/jsx-no-literals': 'error',
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: `JSXOpeningElement[name.name=/^(ActivityIndicator|FlashList|Image|ScrollView|Slider|Switch)$/] > JSXAttribute[name.name=/^aria-/]`,
+          message: 'On a phone this component ignores aria-* props. Use its accessibility* props.',
+        },
+      ],
       'no-restricted-globals': ['error', { name: '__DEV__', message: 'Move this code to dev/.' }],
     },
   },

@@ -69,6 +69,7 @@ const styles = StyleSheet.create({
   },
   texts: { flexGrow: 1, flexShrink: 1, flexBasis: 160, paddingVertical: spacing.md },
   action: {
+    maxWidth: '100%',
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,
     alignItems: 'center',

@@ -15,7 +15,7 @@ export default function Dialog({ title, message, onDismiss, children }) {
       onRequestClose={onDismiss}
     >
       <View style={styles.scrim}>
-        <Card aria-modal style={styles.card} onAccessibilityEscape={onDismiss}>
+        <Card accessibilityViewIsModal style={styles.card} onAccessibilityEscape={onDismiss}>
           <ScrollView
             alwaysBounceVertical={false}
             contentContainerStyle={styles.content}

@@ -16,7 +16,7 @@ export default function SwitchRow({ label, value, onValueChange }) {
       </AppText>
       <Switch
         accessible
-        aria-label={label}
+        accessibilityLabel={label}
         ios_backgroundColor={colors.controlBorder}
         thumbColor={colors.text}
         trackColor={{ false: colors.controlBorder, true: colors.accent }}

@@ -4,16 +4,12 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { colors, CONTROL_HEIGHT, radii, spacing, typography } from '../theme.js';
 import Field from './Field.js';
 
-/**
- * A labelled text input. `accessory` is shown at its trailing edge. Inside a Sheet, pass
- * BottomSheetTextInput as InputComponent.
- */
+/** A labelled text input. `accessory` is shown at its trailing edge. */
 export default function TextField({
   label,
   hint,
   errorKey,
   accessory,
-  InputComponent = TextInput,
   style,
   onBlur,
   ...inputProps
@@ -28,7 +24,7 @@ export default function TextField({
   return (
     <Field label={label} hint={hint} errorKey={errorKey} style={style}>
       <View style={[styles.outline, isFocused && styles.focused, errorKey && styles.invalid]}>
-        <InputComponent
+        <TextInput
           aria-label={label}
           keyboardAppearance="dark"
           maxFontSizeMultiplier={2}

@@ -11,7 +11,7 @@ export default function LocateButton({ isLocating, onPress }) {
     <View style={overlayStyles.surface}>
       {isLocating ? (
         <ActivityIndicator
-          aria-label={t('common.loading')}
+          accessibilityLabel={t('common.loading')}
           color={colors.accentText}
           style={styles.spinner}
         />

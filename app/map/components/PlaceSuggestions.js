@@ -46,7 +46,7 @@ export default function PlaceSuggestions({ searchText, onSelect, onClose }) {
       </View>
       {isEmpty && isFetching && (
         <ActivityIndicator
-          aria-label={t('common.loading')}
+          accessibilityLabel={t('common.loading')}
           color={colors.muted}
           style={styles.note}
         />
