@@ -1,11 +1,14 @@
 export const SEARCH_URL_PATTERN = '**/searchActivities';
 
-export function waitForCards({ page, t }) {
+export function getFirstCard({ page, t }) {
   return page
     .getByLabel(t('explore.results'))
     .getByRole('button', { name: /\d\skm, / })
-    .first()
-    .waitFor();
+    .first();
+}
+
+export function waitForCards(scene) {
+  return getFirstCard(scene).waitFor();
 }
 
 /** Waits for a search that can have no matches, as the weekend has on a Sunday night. */

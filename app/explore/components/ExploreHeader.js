@@ -1,26 +1,24 @@
 import { selectionAsync } from 'expo-haptics';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import Chip from '../../common/components/Chip.js';
 import IconButton from '../../common/components/IconButton.js';
 import useServices from '../../common/hooks/useServices.js';
 import { colors, spacing } from '../../common/theme.js';
+import useIsNarrow from '../hooks/useIsNarrow.js';
 import { countActiveFilters } from '../utils/searchQuery.js';
 import DateChips from './DateChips.js';
 import DebouncedSearchField from './DebouncedSearchField.js';
 import FiltersButton from './FiltersButton.js';
 import OriginChip from './OriginChip.js';
 
-// Below this width, at a font scale of 1, the icon buttons and Free only each move one row down.
-const MIN_REGULAR_WIDTH = 330;
-
+/** On a narrow screen, the icon buttons and Free only each move one row down. */
 export default function ExploreHeader({ query, isMapShown, onToggleMap, onOpenFilters }) {
   const { t } = useTranslation();
   const { updateQuery } = useServices().search;
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_REGULAR_WIDTH;
+  const isNarrow = useIsNarrow();
   const handleTextCommit = useCallback((searchText) => updateQuery({ searchText }), [updateQuery]);
 
   function handleChipChange(fields) {

@@ -7,6 +7,7 @@ import Card from '../../common/components/Card.js';
 import Icon from '../../common/components/Icon.js';
 import Touchable from '../../common/components/Touchable.js';
 import { colors, radii, spacing } from '../../common/theme.js';
+import useIsNarrow from '../hooks/useIsNarrow.js';
 
 const THUMBNAIL_SIZE = 34;
 const THUMBNAIL_OVERLAP = 14;
@@ -14,6 +15,8 @@ const THUMBNAIL_OVERLAP = 14;
 /** The heading of a collapsible Ongoing section, with thumbnails of previewActivities. */
 export default function OngoingToggle({ title, previewActivities, isExpanded, onToggle }) {
   const { t } = useTranslation();
+  const shownActivities = useIsNarrow() ? previewActivities.slice(0, 1) : previewActivities;
+
   return (
     <Card style={[styles.card, isExpanded && styles.expandedCard]}>
       <Touchable
@@ -23,7 +26,7 @@ export default function OngoingToggle({ title, previewActivities, isExpanded, on
         onPress={onToggle}
       >
         <View style={styles.thumbnails}>
-          {previewActivities.map((activity) => (
+          {shownActivities.map((activity) => (
             <View key={activity.id} style={styles.thumbnail}>
               <ActivityThumbnail activity={activity} size={THUMBNAIL_SIZE} />
             </View>

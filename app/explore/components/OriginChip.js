@@ -31,7 +31,7 @@ export default function OriginChip({ isCompact }) {
       onPress={openMapPicker}
     >
       {isLocating ? (
-        <ActivityIndicator aria-hidden color={colors.pin} />
+        <ActivityIndicator color={colors.pin} />
       ) : (
         <Icon name="location" size={22} color={colors.pin} />
       )}

@@ -3,6 +3,7 @@ import { findTown } from '@cercavila/functions/domain';
 import {
   applyFilters,
   captureSheet,
+  getFirstCard,
   scrollDown,
   SEARCH_URL_PATTERN,
   selectShortcut,
@@ -61,6 +62,11 @@ export async function captureExploreFilters(scene) {
   await applyFilters(scene);
   await priceInput.waitFor({ state: 'detached' });
   await capture('explore-filtered');
+
+  const name = t('explore.filters.activeLabel', { count: 3 });
+  await page.getByRole('button', { name }).click();
+  await priceInput.waitFor({ state: 'attached' });
+  await captureSheet(scene, 'explore-filters-reopened');
 }
 
 export async function captureExploreFaults(scene) {
@@ -87,12 +93,17 @@ export async function captureExploreFaults(scene) {
   await capture('explore-cached');
 
   await Promise.all(pendingRoutes.splice(0).map((route) => route.abort()));
-  await page.getByText(t('errors.network')).waitFor();
+  await page.getByText(t('explore.updateFailed')).waitFor();
   await capture('explore-refresh-error');
 
   await page.unroute(SEARCH_URL_PATTERN);
   await page.context().setOffline(true);
   await capture('explore-offline');
+
+  await getFirstCard(scene).click();
+  await capture('explore-offline-detail');
+  await pressButton(scene, 'common.back');
+  await waitForCards(scene);
 
   await scrollDown(scene, 10_000);
   await capture('explore-offline-end');
