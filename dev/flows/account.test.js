@@ -233,7 +233,7 @@ describe('deletion', () => {
     const warn = jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
     await submitAccountDeletion();
 
-    await pressButton('Delete without disconnecting');
+    await pressButton('Delete anyway');
 
     await expectText(DELETED_MESSAGE);
     expect(warn).toHaveBeenCalledWith(expect.any(String), apple.revocationError);
