@@ -23,9 +23,12 @@ export default function EditorButtons({ status = 'draft', actions, disabled }) {
   const { t } = useTranslation();
   const { activeRequest } = actions;
   const activeAction = activeRequest?.body?.shouldPublish ? 'publish' : activeRequest?.type;
+  const buttons = BUTTONS_BY_STATUS[status];
+  // The active button takes the whole row, which its spinner could otherwise make wrap.
+  const activeButton = buttons.find(({ action }) => action === activeAction);
   return (
     <ButtonRow>
-      {BUTTONS_BY_STATUS[status].map(({ action, labelName, variant }) => (
+      {(activeButton ? [activeButton] : buttons).map(({ action, labelName, variant }) => (
         <Button
           key={action}
           label={t(`organiser.editor.${labelName}`)}

@@ -16,7 +16,7 @@ export default function PhotoProgress({ step }) {
   return (
     <View accessible role="progressbar" aria-label={label} style={styles.overlay}>
       <View style={styles.panel}>
-        <ActivityIndicator aria-hidden color={colors.text} />
+        <ActivityIndicator color={colors.text} />
         <AppText variant="label">{label}</AppText>
         <View style={styles.track}>
           {STEPS.map((name, index) => (

@@ -12,7 +12,7 @@ export default function StatusFilter({ value, onChange }) {
     <ScrollView
       horizontal
       role="radiogroup"
-      aria-label={t('organiser.list.filter')}
+      accessibilityLabel={t('organiser.list.filter')}
       showsHorizontalScrollIndicator={false}
       style={styles.bar}
       contentContainerStyle={styles.chips}

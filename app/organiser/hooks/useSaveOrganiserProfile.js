@@ -20,7 +20,8 @@ export default function useSaveOrganiserProfile({ isNew }) {
     onSuccess({ user }) {
       queryClient.setQueryData(getAccountQueryKey(user.id), user);
       invalidateActivityQueries(queryClient, { userId: user.id });
-      showToast(t('organiser.profile.saved'));
+      // On a small phone the toast would cover the button of a new organiser's empty list.
+      if (!isNew) showToast(t('organiser.profile.saved'));
     },
   });
 
