@@ -1,8 +1,9 @@
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { useCallback, useRef, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Linking } from 'react-native';
+import { Linking } from 'react-native';
 
+import useHardwareBack from '../../auth/hooks/useHardwareBack.js';
 import { showDeviceFailure } from '../utils/showDeviceFailure.js';
 import { getDisplayHost, getNewWindowHandler, getUrlHandler } from '../utils/webViewPolicy.js';
 import useOpenBrowser from './useOpenBrowser.js';
@@ -19,20 +20,6 @@ function createPage(url) {
   };
 }
 
-/** While isEnabled, Android's back key goes back in the WebView's history. */
-function useHistoryBackKey(webViewRef, isEnabled) {
-  useFocusEffect(
-    useCallback(() => {
-      if (!isEnabled) return undefined;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        webViewRef.current.goBack();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [webViewRef, isEnabled]),
-  );
-}
-
 /** Returns the state of the in-app browser, and the props that connect a WebView to it. */
 export default function useWebPage(initialUrl) {
   const { t } = useTranslation();
@@ -42,7 +29,7 @@ export default function useWebPage(initialUrl) {
   const [page, setPage] = useState(() => createPage(initialUrl));
   const updatePage = (changes) => setPage((currentPage) => ({ ...currentPage, ...changes }));
   const handleFailure = () => updatePage({ hasFailed: true, progress: 1 });
-  useHistoryBackKey(webViewRef, page.canGoBack && !page.hasFailed);
+  useHardwareBack(page.canGoBack && !page.hasFailed ? () => webViewRef.current.goBack() : null);
 
   function openExternally(url, handler) {
     if (handler === 'browser') openBrowser(url);

@@ -23,7 +23,7 @@ export default function DetailHeading({ title, category, setting }) {
   const { t } = useTranslation();
   return (
     <View style={styles.heading}>
-      <AppText selectable role="heading" variant="title">
+      <AppText selectable role="heading" variant="title" maxFontSizeMultiplier={1.3}>
         {title}
       </AppText>
       <View style={styles.tags}>
