@@ -1,5 +1,5 @@
 // Entry of the browser preview.
-import './preview/scaleTypography.js';
+import './preview/applyFontScale.js';
 
 import { createApp } from '@cercavila/app/createApp.js';
 import { registerRootComponent } from 'expo';
