@@ -3,13 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import Screen from '../common/components/Screen.js';
-import ScreenScrollView from '../common/components/ScreenScrollView.js';
 import useServices from '../common/hooks/useServices.js';
 import { spacing } from '../common/theme.js';
+import AnchoredScrollView from './components/AnchoredScrollView.js';
 import ConfirmDialog from './components/ConfirmDialog.js';
 import ConflictDialog from './components/ConflictDialog.js';
 import EditorFooter from './components/EditorFooter.js';
-import { FieldAnchorContext } from './components/FieldAnchor.js';
 import FieldSections from './components/FieldSections.js';
 import PhotoSection from './components/PhotoSection.js';
 import RemovalButtons from './components/RemovalButtons.js';
@@ -29,7 +28,7 @@ function getEditorMode({ activity, form }) {
 export default function ActivityFormScreen({ editor }) {
   const { t } = useTranslation();
   const { clock } = useServices();
-  const { scrollViewRef, contentRef, anchors, scrollToFirstError } = useErrorScroll(editor.form);
+  const { scrollToFirstError, ...scrollProps } = useErrorScroll(editor.form);
   const actions = useEditorActions(editor, scrollToFirstError);
   const photo = useEditorPhoto(editor);
   const [actionToConfirm, setActionToConfirm] = useState(null);
@@ -52,27 +51,22 @@ export default function ActivityFormScreen({ editor }) {
 
   return (
     <Screen title={t(`organiser.editor.${mode}Title`)} exitButton="back" actions={statusBadge}>
-      <ScreenScrollView ref={scrollViewRef} disableScrollOnKeyboardHide>
-        <View
-          ref={contentRef}
-          aria-hidden={isLocked}
-          collapsable={false}
-          style={[styles.sections, isLocked && styles.locked]}
-        >
-          <FieldAnchorContext value={anchors}>
-            <RestoredBanner editor={editor} onDiscard={() => setActionToConfirm('discard')} />
-            {mode === 'duplicate' && <ScheduleSection editor={editor} />}
-            <PhotoSection photo={photo} />
-            <FieldSections editor={editor} hasSchedule={mode !== 'duplicate'} />
-            <RemovalButtons
-              editor={editor}
-              isDeleting={actions.activeRequest?.type === 'delete'}
-              onDiscard={() => setActionToConfirm('discard')}
-              onDelete={() => setActionToConfirm('delete')}
-            />
-          </FieldAnchorContext>
-        </View>
-      </ScreenScrollView>
+      <AnchoredScrollView
+        {...scrollProps}
+        aria-hidden={isLocked}
+        style={[styles.sections, isLocked && styles.locked]}
+      >
+        <RestoredBanner editor={editor} onDiscard={() => setActionToConfirm('discard')} />
+        {mode === 'duplicate' && <ScheduleSection editor={editor} />}
+        <PhotoSection photo={photo} />
+        <FieldSections editor={editor} hasSchedule={mode !== 'duplicate'} />
+        <RemovalButtons
+          editor={editor}
+          isDeleting={actions.activeRequest?.type === 'delete'}
+          onDiscard={() => setActionToConfirm('discard')}
+          onDelete={() => setActionToConfirm('delete')}
+        />
+      </AnchoredScrollView>
       <EditorFooter
         activity={activity}
         actions={actions}

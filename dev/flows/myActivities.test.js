@@ -1,4 +1,5 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { ScrollView, View } from 'react-native';
 
 import { queryCard } from '../testing/activityActions.js';
 import {
@@ -34,6 +35,21 @@ test('a new organiser profile leads to the empty list', async () => {
     town: 'Cardona',
     website: 'https://coral.example.cat',
   });
+});
+
+test('saving a profile scrolls to its invalid field', async () => {
+  const scrollTo = jest.spyOn(ScrollView.prototype, 'scrollTo');
+  await phone.launchApp({ user: organiser });
+  await openTab('Account');
+  await pressButton(/^Organiser profile/);
+  await fillField('Town', '');
+  jest
+    .spyOn(View.prototype, 'measureLayout')
+    .mockImplementationOnce((ancestor, onSuccess) => onSuccess(0, 448));
+
+  await pressButton('Save');
+
+  await waitFor(() => expect(scrollTo).toHaveBeenCalledWith({ y: 400 }));
 });
 
 test('a new profile name reaches the published activities', async () => {

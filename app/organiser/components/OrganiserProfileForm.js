@@ -13,10 +13,12 @@ import ErrorBanner from '../../common/components/ErrorBanner.js';
 import FormTextField from '../../common/components/FormTextField.js';
 import FormUrlField from '../../common/components/FormUrlField.js';
 import ScreenFooter from '../../common/components/ScreenFooter.js';
-import ScreenScrollView from '../../common/components/ScreenScrollView.js';
 import { colors, spacing } from '../../common/theme.js';
 import { typedUrlSchema } from '../../common/utils/typedUrlSchema.js';
+import useErrorScroll from '../hooks/useErrorScroll.js';
 import useSaveOrganiserProfile from '../hooks/useSaveOrganiserProfile.js';
+import AnchoredScrollView from './AnchoredScrollView.js';
+import FieldAnchor from './FieldAnchor.js';
 import FormRadioChips from './FormRadioChips.js';
 import SignInButton from './SignInButton.js';
 
@@ -34,15 +36,17 @@ export default function OrganiserProfileForm({ profile }) {
   const { t } = useTranslation();
   const user = useSessionUser();
   const mutation = useSaveOrganiserProfile({ isNew: !profile });
-  const { control, formState, handleSubmit, setFocus } = useForm({
+  const form = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { ...(profile ?? EMPTY_PROFILE), website: profile?.website ?? '' },
   });
-  const handleSave = handleSubmit((values) => mutation.mutate(values));
+  const { control, formState, handleSubmit, setFocus } = form;
+  const { scrollToFirstError, ...scrollProps } = useErrorScroll(form);
+  const handleSave = handleSubmit((values) => mutation.mutate(values), scrollToFirstError);
 
   return (
     <>
-      <ScreenScrollView>
+      <AnchoredScrollView {...scrollProps}>
         {!profile && (
           <View style={styles.intro}>
             <Bunting width={200} />
@@ -51,44 +55,52 @@ export default function OrganiserProfileForm({ profile }) {
             </AppText>
           </View>
         )}
-        <FormTextField
-          control={control}
-          name="name"
-          label={t('organiser.profile.name')}
-          hint={t('organiser.profile.nameHint')}
-          autoCapitalize="words"
-          textContentType="organizationName"
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => setFocus('town')}
-        />
-        <FormRadioChips
-          control={control}
-          name="kind"
-          label={t('organiser.profile.kind')}
-          options={ORGANISER_KINDS.map((kind) => ({
-            value: kind,
-            label: t(`organiser.profile.kinds.${kind}`),
-            icon: KIND_ICONS[kind],
-          }))}
-        />
-        <FormTextField
-          control={control}
-          name="town"
-          label={t('organiser.profile.town')}
-          autoCorrect={false}
-          textContentType="addressCity"
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => setFocus('website')}
-        />
-        <FormUrlField
-          control={control}
-          name="website"
-          label={t('organiser.profile.website')}
-          returnKeyType="done"
-        />
-      </ScreenScrollView>
+        <FieldAnchor name="name">
+          <FormTextField
+            control={control}
+            name="name"
+            label={t('organiser.profile.name')}
+            hint={t('organiser.profile.nameHint')}
+            autoCapitalize="words"
+            textContentType="organizationName"
+            returnKeyType="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => setFocus('town')}
+          />
+        </FieldAnchor>
+        <FieldAnchor name="kind">
+          <FormRadioChips
+            control={control}
+            name="kind"
+            label={t('organiser.profile.kind')}
+            options={ORGANISER_KINDS.map((kind) => ({
+              value: kind,
+              label: t(`organiser.profile.kinds.${kind}`),
+              icon: KIND_ICONS[kind],
+            }))}
+          />
+        </FieldAnchor>
+        <FieldAnchor name="town">
+          <FormTextField
+            control={control}
+            name="town"
+            label={t('organiser.profile.town')}
+            autoCorrect={false}
+            textContentType="addressCity"
+            returnKeyType="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => setFocus('website')}
+          />
+        </FieldAnchor>
+        <FieldAnchor name="website">
+          <FormUrlField
+            control={control}
+            name="website"
+            label={t('organiser.profile.website')}
+            returnKeyType="done"
+          />
+        </FieldAnchor>
+      </AnchoredScrollView>
       <ScreenFooter>
         {mutation.error?.code !== 'unauthenticated' && <ErrorBanner error={mutation.error} />}
         {user ? (

@@ -9,10 +9,7 @@ function measureTop(view, ancestor) {
   return new Promise((resolve) => view.measureLayout(ancestor, (left, top) => resolve(top)));
 }
 
-/**
- * Scrolls `form` to its topmost invalid field. scrollViewRef and contentRef go to the scroll view
- * and its only child, and `anchors` to the FieldAnchorContext around the fields.
- */
+/** Scrolls `form` to its topmost invalid field. The other results are props of AnchoredScrollView. */
 export default function useErrorScroll(form) {
   const scrollViewRef = useRef(null);
   const contentRef = useRef(null);
