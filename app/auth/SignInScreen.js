@@ -8,7 +8,7 @@ import AuthHeading from './components/AuthHeading.js';
 import AuthNotices from './components/AuthNotices.js';
 import EmailForm from './components/EmailForm.js';
 import ProviderButtons from './components/ProviderButtons.js';
-import useHardwareBack from './hooks/useHardwareBack.js';
+import useHardwareBack from '../common/hooks/useHardwareBack.js';
 import useReturnAfterSignIn from './hooks/useReturnAfterSignIn.js';
 import useSignInFlow from './hooks/useSignInFlow.js';
 

@@ -1,4 +1,4 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 
 import { LANGUAGES } from '@cercavila/functions/domain';
 import { createInstance } from 'i18next';
@@ -6,13 +6,7 @@ import { createInstance } from 'i18next';
 import { resolveProjectPath } from '../scripts/paths.js';
 
 function readLocale(language) {
-  const directory = resolveProjectPath(`app/common/i18n/locales/${language}`);
-  return Object.fromEntries(
-    readdirSync(directory).map((fileName) => [
-      fileName.slice(0, -5),
-      JSON.parse(readFileSync(`${directory}/${fileName}`)),
-    ]),
-  );
+  return JSON.parse(readFileSync(resolveProjectPath(`app/common/i18n/locales/${language}.json`)));
 }
 
 /** Returns the app's translations, by which scenes find controls in any language. */

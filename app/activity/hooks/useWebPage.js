@@ -3,7 +3,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
-import useHardwareBack from '../../auth/hooks/useHardwareBack.js';
+import useHardwareBack from '../../common/hooks/useHardwareBack.js';
 import { showDeviceFailure } from '../utils/showDeviceFailure.js';
 import { getDisplayHost, getNewWindowHandler, getUrlHandler } from '../utils/webViewPolicy.js';
 import useOpenBrowser from './useOpenBrowser.js';

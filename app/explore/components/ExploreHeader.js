@@ -7,7 +7,7 @@ import Chip from '../../common/components/Chip.js';
 import IconButton from '../../common/components/IconButton.js';
 import useServices from '../../common/hooks/useServices.js';
 import { colors, spacing } from '../../common/theme.js';
-import useIsNarrow from '../hooks/useIsNarrow.js';
+import useIsNarrow from '../../common/hooks/useIsNarrow.js';
 import { countActiveFilters } from '../utils/searchQuery.js';
 import DateChips from './DateChips.js';
 import DebouncedSearchField from './DebouncedSearchField.js';

@@ -7,7 +7,7 @@ import Card from '../../common/components/Card.js';
 import Icon from '../../common/components/Icon.js';
 import Touchable from '../../common/components/Touchable.js';
 import { colors, radii, spacing } from '../../common/theme.js';
-import useIsNarrow from '../hooks/useIsNarrow.js';
+import useIsNarrow from '../../common/hooks/useIsNarrow.js';
 
 const THUMBNAIL_SIZE = 34;
 const THUMBNAIL_OVERLAP = 14;

@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
-const MIN_REGULAR_WIDTH = 330;
+const MIN_REGULAR_WIDTH = 340;
 
 /** Returns true on a small phone, and on a wider one whose large text leaves as little room. */
 export default function useIsNarrow() {
