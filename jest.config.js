@@ -32,7 +32,7 @@ function createPhoneProject(platform, testOptions) {
 }
 
 function createBabelTransform(platform) {
-  const caller = { name: 'metro', bundler: 'metro', platform };
+  const caller = { name: 'metro', bundler: 'metro', engine: 'hermes', platform };
   return ['babel-jest', { presets: ['expo/internal/babel-preset'], caller }];
 }
 
@@ -55,6 +55,7 @@ process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 export default {
   globalSetup: '<rootDir>/dev/testing/jest/globalSetup.js',
   maxWorkers: '100%',
+  testSequencer: '<rootDir>/dev/testing/jest/Sequencer.js',
   testTimeout: 60_000,
   projects: [
     serverProject,
