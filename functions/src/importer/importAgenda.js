@@ -4,6 +4,7 @@ import { findMissingActivities, unpublishActivities } from './missingActivities.
 import { parseAgenda } from './parseAgenda.js';
 import { needsWrite, planRow } from './planRow.js';
 import { readAgendaFile } from './readAgendaFile.js';
+import { reuseStoredIds } from './reuseStoredIds.js';
 import { buildStoredState, readOrganiserState } from './storedState.js';
 import { writeRows } from './writeRows.js';
 
@@ -69,10 +70,11 @@ async function applyPlan(dependencies, { plannedRows, prunedActivities }, option
 export async function importAgenda({ db, clock }, options) {
   const now = clock.now();
   const file = await readAgendaFile(options.filePath, options);
-  const agenda = parseAgenda(file.rows, { ...options, now });
+  const { validRows, invalidRows } = parseAgenda(file.rows, { ...options, now });
 
-  const organiserIds = [...new Set(agenda.validRows.map((row) => row.activity.organiserId))];
+  const organiserIds = [...new Set(validRows.map((row) => row.activity.organiserId))];
   const storedState = db ? await readOrganiserState(db, organiserIds) : buildStoredState();
+  const agenda = { validRows: reuseStoredIds(validRows, storedState), invalidRows };
   const plannedRows = agenda.validRows.map((row) => planRow(row, storedState));
   const missingActivities = findMissingActivities(storedState, agenda, now);
   const prunedActivities = options.shouldPrune ? missingActivities : [];

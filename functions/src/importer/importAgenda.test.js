@@ -186,3 +186,19 @@ describe('moderation', () => {
     expect(counts).toMatchObject({ created: BATCH_SIZE, skipped: 1 });
   });
 });
+
+test.each([
+  [['7'], ['7 teatre'], 1],
+  [['7 teatre'], ['7'], 1],
+  [['7'], ['7 teatre', '7 museu'], 2],
+  [['7 teatre'], ['7 museu'], 2],
+])(
+  'the row ids %j, then twice %j, give %i activities',
+  async (firstIds, laterIds, expectedCount) => {
+    for (const rowIds of [firstIds, laterIds, laterIds]) {
+      await importRows(rowIds.map((id) => ({ ...CONCERT, id })));
+    }
+
+    expect((await searchAroundVic()).totalCount).toBe(expectedCount);
+  },
+);

@@ -9,7 +9,9 @@ import { getSuspensionRef } from '../moderation/moderationDocuments.js';
 
 const COMPARED_FIELDS = [
   'id',
+  'organiserId',
   'title',
+  'town',
   'startAt',
   'endAt',
   'status',
