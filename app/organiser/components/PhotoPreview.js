@@ -1,4 +1,5 @@
 import { Image } from 'expo-image';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -7,9 +8,12 @@ import IconButton from '../../common/components/IconButton.js';
 import { colors, spacing } from '../../common/theme.js';
 import PhotoProgress from './PhotoProgress.js';
 
+const FRAME_HEIGHT = 220;
+
 /** Shows the whole photo over a blurred copy. `uri` is null while the first photo is converted. */
 export default function PhotoPreview({ uri, step, onRemove }) {
   const { t } = useTranslation();
+  const [aspectRatio, setAspectRatio] = useState(null);
   return (
     <Card style={styles.frame}>
       {uri && (
@@ -20,7 +24,12 @@ export default function PhotoPreview({ uri, step, onRemove }) {
             accessibilityLabel={t('organiser.photo.preview')}
             source={uri}
             contentFit="contain"
-            style={StyleSheet.absoluteFill}
+            style={
+              aspectRatio
+                ? [styles.photo, { aspectRatio, maxWidth: FRAME_HEIGHT * aspectRatio }]
+                : StyleSheet.absoluteFill
+            }
+            onLoad={({ source }) => setAspectRatio(source.width / source.height)}
           />
         </>
       )}
@@ -38,7 +47,9 @@ export default function PhotoPreview({ uri, step, onRemove }) {
 }
 
 const styles = StyleSheet.create({
-  frame: { height: 220 },
+  frame: { height: FRAME_HEIGHT, alignItems: 'center', justifyContent: 'center' },
+  // The server flattens transparency onto white.
+  photo: { width: '100%', backgroundColor: colors.text },
   backdrop: { opacity: 0.45 },
   removeButton: {
     position: 'absolute',
