@@ -2,9 +2,10 @@ import { BottomSheetBackdrop, BottomSheetModal } from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import useHardwareBack from '../hooks/useHardwareBack.js';
 import { colors, radii, spacing } from '../theme.js';
 
 // The library's own backdrop, background and handle have English accessibility labels.
@@ -58,13 +59,7 @@ function PresentedSheet({ onDismiss, ...sheetProps }) {
     };
   }, []);
 
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      handleDismiss();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [handleDismiss]);
+  useHardwareBack(handleDismiss);
 
   // A sibling of the navigator, which it therefore hides from VoiceOver. View ignores aria-modal.
   const ModalContainer = useCallback(

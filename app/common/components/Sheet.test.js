@@ -1,7 +1,7 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
-import { BackHandler, Keyboard, View } from 'react-native';
+import { BackHandler, Keyboard, Platform, View } from 'react-native';
 import { createStore } from 'zustand';
 
 import { createI18n } from '../i18n/createI18n.js';
@@ -13,7 +13,10 @@ jest.mock('react-native-reanimated', () => {
   const mock = jest.requireActual('react-native-reanimated/mock');
   return { ...mock, makeMutable: mock.useSharedValue, useReducedMotion: () => false };
 });
-jest.mock('@react-navigation/native', () => ({ useIsFocused: () => true }));
+jest.mock('@react-navigation/native', () => ({
+  useFocusEffect: jest.requireActual('react').useEffect,
+  useIsFocused: () => true,
+}));
 jest.useFakeTimers();
 
 const i18n = createI18n(createStore(() => ({ selectedLanguage: 'en' })));
@@ -64,6 +67,7 @@ test('unmounting hides the keyboard', () => {
 });
 
 test('Android’s back key calls onDismiss instead of leaving the screen', () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
   const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
   const { onDismiss } = renderSheet();
   const [, handleBackPress] = addEventListener.mock.lastCall;
