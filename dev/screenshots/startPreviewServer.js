@@ -6,6 +6,7 @@ import { runExpo } from '../scripts/runExpo.js';
 const POLL_INTERVAL_MS = 250;
 const PREVIEW_URL = `http://localhost:${METRO_PORT}`;
 
+/** Returns the function that stops Metro. The subprocess is a promise that settles on exit. */
 async function startMetro() {
   const metro = runExpo('dev', ['start', '--localhost', `--port=${METRO_PORT}`], {
     env: { EXPO_UNSTABLE_HEADLESS: '1' },
@@ -15,7 +16,7 @@ async function startMetro() {
     if (metro.exitCode !== null) throw new Error(`expo start failed: ${(await metro).stderr}`);
     await setTimeout(POLL_INTERVAL_MS);
   }
-  return metro;
+  return () => metro.kill();
 }
 
 async function fetchBundle() {
@@ -29,6 +30,6 @@ async function fetchBundle() {
 
 /** Returns `{ url, bundle, stop }`. Uses the Metro server of `npm run dev` if it is running. */
 export async function startPreviewServer() {
-  const metro = (await isPortBusy(METRO_PORT)) ? null : await startMetro();
-  return { url: PREVIEW_URL, bundle: await fetchBundle(), stop: () => metro?.kill() };
+  const stopMetro = (await isPortBusy(METRO_PORT)) ? null : await startMetro();
+  return { url: PREVIEW_URL, bundle: await fetchBundle(), stop: () => stopMetro?.() };
 }
