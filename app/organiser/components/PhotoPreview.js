@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import Card from '../../common/components/Card.js';
 import IconButton from '../../common/components/IconButton.js';
@@ -17,7 +17,7 @@ export default function PhotoPreview({ uri, step, onRemove }) {
   return (
     <Card style={styles.frame}>
       {uri && (
-        <>
+        <View style={[StyleSheet.absoluteFill, styles.photoLayer]}>
           <Image source={uri} blurRadius={30} style={[StyleSheet.absoluteFill, styles.backdrop]} />
           <Image
             accessible
@@ -31,7 +31,7 @@ export default function PhotoPreview({ uri, step, onRemove }) {
             }
             onLoad={({ source }) => setAspectRatio(source.width / source.height)}
           />
-        </>
+        </View>
       )}
       {step && <PhotoProgress step={step} />}
       {step !== 'converting' && (
@@ -47,7 +47,8 @@ export default function PhotoPreview({ uri, step, onRemove }) {
 }
 
 const styles = StyleSheet.create({
-  frame: { height: FRAME_HEIGHT, alignItems: 'center', justifyContent: 'center' },
+  frame: { height: FRAME_HEIGHT },
+  photoLayer: { alignItems: 'center', justifyContent: 'center' },
   // The server flattens transparency onto white.
   photo: { width: '100%', backgroundColor: colors.text },
   backdrop: { opacity: 0.45 },
