@@ -38,7 +38,7 @@ export async function captureResultsMap(scene) {
   await chooseFirstSuggestion(scene, 'Barcelona');
   await pressButton(scene, 'map.picker.confirm');
   await capture('map-results-city');
-  await pressCentralMarker(scene);
+  await pressButton(scene, 'map.zoomIn');
   await capture('map-search-area');
   await openSheet(scene);
   await capture('map-sheet-city');
