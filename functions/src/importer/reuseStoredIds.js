@@ -4,11 +4,12 @@ const getCode = ({ importSource }) => importSource.rowId.split(' ')[0];
 const getKey = (activity) =>
   JSON.stringify([activity.organiserId, getCode(activity), activity.town]);
 
-function findStoredIndex(candidates, activity) {
+/** A row with a place matches the bare code, and a bare code matches any of its places. */
+function findStoredActivity(candidatesByRowId, activity) {
   const { rowId } = activity.importSource;
-  const storedRowIds = candidates.map((candidate) => candidate.importSource.rowId);
-  if (storedRowIds.includes(rowId)) return storedRowIds.indexOf(rowId);
-  return storedRowIds.findIndex((storedRowId) => [storedRowId, rowId].includes(getCode(activity)));
+  const code = getCode(activity);
+  if (candidatesByRowId.has(rowId)) return candidatesByRowId.get(rowId);
+  return rowId === code ? candidatesByRowId.values().next().value : candidatesByRowId.get(code);
 }
 
 /**
@@ -21,17 +22,17 @@ export function reuseStoredIds(validRows, { activityById }) {
   for (const stored of activityById.values()) {
     if (importedIds.has(stored.id) || !stored.importSource.rowId) continue;
     const key = getKey(stored);
-    if (!candidatesByKey.has(key)) candidatesByKey.set(key, []);
-    candidatesByKey.get(key).push(stored);
+    if (!candidatesByKey.has(key)) candidatesByKey.set(key, new Map());
+    candidatesByKey.get(key).set(stored.importSource.rowId, stored);
   }
   if (candidatesByKey.size === 0) return validRows;
 
   return validRows.map((row) => {
     if (activityById.has(row.activity.id)) return row;
-    const candidates = candidatesByKey.get(getKey(row.activity)) ?? [];
-    const storedIndex = findStoredIndex(candidates, row.activity);
-    if (storedIndex === -1) return row;
-    const [{ id }] = candidates.splice(storedIndex, 1);
-    return { ...row, activity: { ...row.activity, id } };
+    const candidatesByRowId = candidatesByKey.get(getKey(row.activity));
+    const stored = candidatesByRowId && findStoredActivity(candidatesByRowId, row.activity);
+    if (!stored) return row;
+    candidatesByRowId.delete(stored.importSource.rowId);
+    return { ...row, activity: { ...row.activity, id: stored.id } };
   });
 }
