@@ -21,6 +21,8 @@ jest.useFakeTimers();
 
 const i18n = createI18n(createStore(() => ({ selectedLanguage: 'en' })));
 
+afterEach(() => jest.restoreAllMocks());
+
 function Providers({ children }) {
   return (
     <I18nextProvider i18n={i18n}>
