@@ -1,4 +1,4 @@
-import { formatKilometres, getLocalisedText } from '@cercavila/functions/domain';
+import { formatKilometres, getLocalisedText, joinParts } from '@cercavila/functions/domain';
 import { memo } from 'react';
 import { View } from 'react-native';
 
@@ -12,7 +12,6 @@ import useFormatContext from '../hooks/useFormatContext.js';
 import useOpenActivity from '../hooks/useOpenActivity.js';
 import { formatSchedule } from '../utils/formatDates.js';
 import { formatPrice, isPriceKnown } from '../utils/formatPrice.js';
-import { joinParts } from '../utils/joinParts.js';
 import ActivityThumbnail from './ActivityThumbnail.js';
 import { cardStyles } from './cardStyles.js';
 import PriceText from './PriceText.js';

@@ -1,4 +1,4 @@
-import { getLocalisedText } from '@cercavila/functions/domain';
+import { getLocalisedText, joinParts } from '@cercavila/functions/domain';
 import { useNavigation } from '@react-navigation/native';
 import { Linking, Platform } from 'react-native';
 
@@ -6,7 +6,6 @@ import useServices from '../../common/hooks/useServices.js';
 import { showToast } from '../../common/utils/showToast.js';
 import { buildCalendarEvent } from '../utils/buildCalendarEvent.js';
 import { buildMapsUrl } from '../utils/buildMapsUrl.js';
-import { joinParts } from '../utils/joinParts.js';
 import { showDeviceFailure } from '../utils/showDeviceFailure.js';
 import { canOpenInWebView } from '../utils/webViewPolicy.js';
 import useFormatContext from './useFormatContext.js';

@@ -2,11 +2,11 @@ import {
   addDays,
   getLocalisedText,
   getMadridSchedule,
+  joinParts,
   TIME_ZONE,
 } from '@cercavila/functions/domain';
 
 import { formatAddress } from './formatAddress.js';
-import { joinParts } from './joinParts.js';
 
 const DEFAULT_DURATION_MS = 60 * 60 * 1000;
 const MAX_DAY_COUNT = 7;

@@ -1,6 +1,4 @@
-import { normaliseText } from '@cercavila/functions/domain';
-
-import { joinParts } from './joinParts.js';
+import { joinParts, normaliseText } from '@cercavila/functions/domain';
 
 /** Returns "address, town", or the address alone if its last part is the town. */
 export function formatAddress({ addressText, town }) {

@@ -6,9 +6,8 @@ import {
   formatMediumDay,
   formatShortDay,
   getMadridSchedule,
+  joinParts,
 } from '@cercavila/functions/domain';
-
-import { joinParts } from './joinParts.js';
 
 // Catalan elides the article before these days of the month: "fins a l’11", "fins al 12".
 const ELIDED_DAY_PATTERN = /-(01|11)$/;

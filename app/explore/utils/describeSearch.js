@@ -1,6 +1,10 @@
-import { formatEuros, formatKilometres, getMadridDay } from '@cercavila/functions/domain';
+import {
+  formatEuros,
+  formatKilometres,
+  getMadridDay,
+  joinParts,
+} from '@cercavila/functions/domain';
 
-import { joinParts } from '../../activity/utils/joinParts.js';
 import { formatDateRange } from './dateRange.js';
 import { getOriginPlaceName } from './origin.js';
 import { getSearchedDays } from './searchQuery.js';

@@ -1,3 +1,4 @@
+import { joinParts } from '@cercavila/functions/domain';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -5,7 +6,6 @@ import ActivityThumbnail from '../../activity/components/ActivityThumbnail.js';
 import useFormatContext from '../../activity/hooks/useFormatContext.js';
 import useOpenActivity from '../../activity/hooks/useOpenActivity.js';
 import { formatSchedule } from '../../activity/utils/formatDates.js';
-import { joinParts } from '../../activity/utils/joinParts.js';
 import AppText from '../../common/components/AppText.js';
 import Card from '../../common/components/Card.js';
 import Touchable from '../../common/components/Touchable.js';

@@ -11,3 +11,8 @@ export function normaliseText(text) {
     .replace(/[^\p{L}\p{N}]+/gu, ' ')
     .trim();
 }
+
+/** Joins the parts that are neither null nor empty. */
+export function joinParts(parts, separator = ' · ') {
+  return parts.filter(Boolean).join(separator);
+}

@@ -1,9 +1,5 @@
-import { formatEuros, formatLongDay, getMadridSchedule } from '../domain/index.js';
+import { formatEuros, formatLongDay, getMadridSchedule, joinParts } from '../domain/index.js';
 import { TEXTS } from './texts/index.js';
-
-function joinParts(parts, separator) {
-  return parts.filter(Boolean).join(separator);
-}
 
 // A chat preview is read days after it was made, so it never says "today".
 function formatSchedule(activity, options) {
